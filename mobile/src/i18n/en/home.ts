@@ -1,0 +1,52 @@
+export const home = {
+  openAsk: 'Ask',
+  balance: 'Balance',
+  kcalSoFar: 'kcal so far',
+  balanceSummary: 'Balance {{balance}} kcal so far. Eaten {{intake}}, burned {{expenditure}}.',
+  balanceHint: 'Shows how the balance is calculated',
+  intakeGoal: 'Goal {{kcal}}',
+  expenditureParts: {
+    health: 'Resting {{resting}} · Active {{active}}',
+    basalEstimate: 'Resting (est.) {{resting}} · Active {{active}}',
+    dailyLifeEstimate: 'Resting and daily life (est.) {{resting}} · Active {{active}}',
+  },
+  nutrientGoal: '/\u00A0{{grams}}\u00A0g',
+  coverage: 'from {{covered}} of {{total}} meals',
+  firstRun: {
+    message: 'What you eat, minus what you burn.\nIt starts with one meal.',
+    action: 'Log your first meal',
+  },
+  guide: {
+    title: 'Left today',
+    overGoal: 'kcal over goal',
+    nextMeal: 'Next meal, at {{time}}',
+    mealsLogged: 'Today’s meals are logged',
+    snackAvailable: 'Still available for a snack',
+    nothingLeft: 'Tomorrow starts fresh',
+    activity: 'Activity',
+    walking: 'About {{minutes}} min of brisk walking',
+    activityDone: 'On course for today’s burn goal',
+  },
+  weight: { none: 'No weight yet', add: 'Add weight', targetReached: 'Target reached' },
+  explanation: {
+    title: 'How your balance adds up',
+    meals_one: 'From {{count}} item you logged',
+    meals_other: 'From {{count}} items you logged',
+    noMeals: 'No meals logged',
+    restingAndDailyLife: 'Resting and daily life',
+    restingSources: {
+      health: 'From your health data',
+      basalEstimate: 'Estimated from your profile and weight',
+      dailyLifeEstimate: 'Estimated as 1.4 × your basal rate',
+    },
+    activeSources: {
+      none: 'No activity recorded',
+      exercise: 'From the exercise you logged',
+      health: 'From your health data',
+      healthAndExercise: '{{health}} from health data + {{exercise}} it didn’t record',
+    },
+    exerciseInHealthTotal:
+      '{{kcal}} kcal of logged exercise is already in your health data, so it isn’t counted twice.',
+    partialDay: 'Today is counted up to now. Resting energy keeps adding up until midnight.',
+  },
+};

@@ -1,0 +1,36 @@
+import type { entry as english } from '../en/entry';
+
+export const entry: typeof english = {
+  addTitle: '記録を追加',
+  editTitles: { meal: '食事を編集', exercise: '運動を編集', weight: '体重を編集' },
+  kind: '記録の種類',
+  slot: '食事の区分',
+  when: '日時',
+  date: '日付',
+  time: '時刻',
+  now: '現在時刻',
+  futureTimeError: '未来の日時は指定できません',
+  untracked: 'スマホやウォッチで計測していない',
+  untrackedHint: 'ヘルスケアデータの消費に上乗せします',
+  quickAdd: 'クイック追加',
+  logNow: '{{name}}を記録',
+  noSuggestions: {
+    meal: '記録・保存した食品がここに並び、ワンタップで追加できます。',
+    exercise: '記録・保存した運動がここに並び、ワンタップで追加できます。',
+  },
+  saveAsItem: 'マイメニューに保存',
+  savedAsItem: '「{{name}}」をマイメニューに保存しました',
+  added: '{{name}}を記録しました',
+  addedMany: '{{itemCount}}品を記録しました',
+  deleted: '{{name}}を削除しました',
+  deleteTitle: '「{{name}}」を削除しますか？',
+  deleteWeightTitle: 'この体重の記録を削除しますか？',
+  deleteMessages: {
+    meal: 'この日の摂取から{{kcal}} kcalが引かれます。',
+    mealToday: '今日の摂取から{{kcal}} kcalが引かれます。',
+    exercise: '消費から{{kcal}} kcalが引かれます。',
+    exerciseInHealthTotal: 'ヘルスケアの合計に含まれているため、消費カロリーは変わりません。',
+    weight: 'グラフからも削除されます。',
+    healthWeight: 'このアプリからのみ削除します。ヘルスケアのデータは変更されません。',
+  },
+};

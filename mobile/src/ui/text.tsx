@@ -1,0 +1,52 @@
+import { use, type ReactElement } from 'react';
+import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { TextComponentsContext } from './text-components';
+import {
+  FONT_FAMILY,
+  FONT_WEIGHTS,
+  MAX_FONT_SCALES,
+  TYPOGRAPHY,
+  type ColorName,
+  type TextVariant,
+} from './theme';
+import { useColors } from './theme-context';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: keyof typeof FONT_WEIGHTS;
+  align?: 'center' | 'right';
+  isTabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  isTabular,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const { NativeText } = use(TextComponentsContext);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...textProps}
+      style={[
+        styles.text,
+        TYPOGRAPHY[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontWeight: FONT_WEIGHTS[weight] },
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { fontFamily: FONT_FAMILY, flexShrink: 1 },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
