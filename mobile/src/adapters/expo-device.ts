@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+import { getCalendars, getLocales } from 'expo-localization';
+import * as SplashScreen from 'expo-splash-screen';
+import { Appearance, AppState, Linking } from 'react-native';
+import type { Language } from '../domain/settings';
+import type { Device } from '../services/device';
+
+function getLanguage(): Language {
+  const languageCodes = getLocales().map(({ languageCode }) => languageCode);
+  return languageCodes.find((code) => code === 'en' || code === 'ja') ?? 'en';
+}
+
+function subscribeToForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+export function createExpoDevice(): Device {
+  return {
+    getLanguage,
+    getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+    generateId: randomUUID,
+    subscribeToForeground,
+    setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),
+    hideSplashScreen: SplashScreen.hide,
+    openUrl: (url) => Linking.openURL(url),
+    openAppSettings: () => Linking.openSettings(),
+  };
+}
