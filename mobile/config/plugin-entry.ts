@@ -1,0 +1,3 @@
+import type { ExpoConfig } from 'expo/config';
+
+export type PluginEntry = NonNullable<ExpoConfig['plugins']>[number];

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DailyGuideCard } from '../../components/daily-guide-card';
+import { TabScreen } from '../../components/tab-screen';
+import { useTodayOverview } from '../../hooks/use-daily-summaries';
+import { useFormatters } from '../../hooks/use-formatters';
+import { IconButton } from '../../ui/icon-button';
+import { BalanceCard, FirstRunCard } from './balance-card';
+import { MetricCards } from './metric-cards';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDate } = useFormatters();
+  const overview = useTodayOverview();
+
+  return (
+    <TabScreen
+      title={t('common.today')}
+      subtitle={formatDate(overview.summary.localDate, 'weekdayMonthDay')}
+      actions={
+        <IconButton
+          icon={Settings}
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      {overview.isFirstRun ? <FirstRunCard /> : <BalanceCard summary={overview.summary} />}
+      <DailyGuideCard overview={overview} />
+      <MetricCards overview={overview} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { buildExerciseEntry, buildHealthDay, buildMealEntry } from '../../../dev/seeds/builders';
+import type { SeedRecords } from '../../../dev/seeds/seed-records';
+import { addMeal } from '../../../test/entry-actions';
+import { renderApp } from '../../../test/render-app';
+import { performAccessibilityAction, pressButton, selectOption, setSwitch } from '../../../test/user-actions';
+import { excludedDays, mealEntries } from '../../database/schema';
+
+const TRACKED_RUN = {
+  exercises: [buildExerciseEntry({ name: 'Running' })],
+  healthDays: [buildHealthDay({ activeKcal: 600 })],
+};
+
+async function openTimeline(records: SeedRecords) {
+  const app = await renderApp({ records });
+  await pressButton('Timeline');
+  return app;
+}
+
+it('adds to the selected past date', async () => {
+  const { database } = await openTimeline({});
+
+  await selectOption('Tuesday, January 12');
+  await addMeal('Toast', '180');
+
+  expect(database.select().from(mealEntries).all()).toMatchObject([{ localDate: '2027-01-12' }]);
+});
+
+it('opens a date of an earlier month through the calendar', async () => {
+  await openTimeline({ meals: [buildMealEntry({ localDate: '2026-12-24', name: 'Roast chicken' })] });
+
+  await pressButton('Choose a date');
+  await pressButton('Previous month');
+  await selectOption(/December 24/);
+
+  expect(await screen.findByText('Roast chicken')).toBeOnTheScreen();
+});
+
+it('marks an exercise that the health total contains', async () => {
+  await openTimeline(TRACKED_RUN);
+
+  expect(await screen.findByText('12:00 · In Health total')).toBeOnTheScreen();
+});
+
+it('says that deleting an exercise inside the health total changes nothing', async () => {
+  await openTimeline(TRACKED_RUN);
+
+  await performAccessibilityAction(/^Running/, 'delete');
+
+  expect(await screen.findByText(/calories you burned won’t change/)).toBeOnTheScreen();
+});
+
+it('excludes the day through its switch', async () => {
+  const { database } = await openTimeline({ meals: [buildMealEntry()] });
+
+  await setSwitch('Leave out of averages', true);
+
+  expect(database.select().from(excludedDays).all()).toEqual([{ localDate: '2027-01-14' }]);
+});
