@@ -1,0 +1,38 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './e2e/find-chromium';
+
+const PREVIEW_PORT = 8190;
+/** Set PREVIEW_URL to test against a running `npm run dev` instead of a new export. */
+const runningPreviewUrl = process.env.PREVIEW_URL;
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: 'e2e/output/results',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: runningPreviewUrl ?? `http://localhost:${PREVIEW_PORT}`,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Asia/Tokyo',
+    locale: 'en-US',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
+  },
+  projects: [
+    { name: 'flows', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+  ],
+  webServer: runningPreviewUrl
+    ? []
+    : [
+        {
+          command: `npm run export && npx expo serve --port ${PREVIEW_PORT}`,
+          cwd: 'dev/browser',
+          port: PREVIEW_PORT,
+          timeout: 600_000,
+        },
+      ],
+});
