@@ -1,35 +1,30 @@
-import type { Database } from '../../src/database/database';
-import type { Language } from '../../src/domain/settings';
-import type { PlatformControls } from '../../src/ui/platform-controls';
-import { createFakeClock, type FakeClock } from './fake-clock';
-import { createFakeDatabaseFile, type FakeDatabaseFile } from './fake-database-file';
-import { createFakeDevice, type FakeDevice } from './fake-device';
+import { createFakeAiServices, type FakeAiServices } from './fake-ai-services';
+import { createFakeBaseServices, type FakeBaseServices, type FakeServiceOptions } from './fake-base-services';
+import { createFakeDataServices, type FakeDataServices } from './fake-data-services';
+import { createFakeFoodServices, type FakeFoodServices } from './fake-food-services';
+import { createFakeHealthServices, type FakeHealthServices } from './fake-health-services';
+import { createFakePlusServices, type FakePlusServices } from './fake-plus-services';
+import { createFakeSharingServices, type FakeSharingServices } from './fake-sharing-services';
 
-/** `Services` together with the methods that control each fake. */
-export interface FakeServices {
-  clock: FakeClock;
-  controls: PlatformControls;
-  databaseFile: FakeDatabaseFile;
-  device: FakeDevice;
-}
+export interface FakeServices
+  extends
+    FakeBaseServices,
+    FakeHealthServices,
+    FakeSharingServices,
+    FakeAiServices,
+    FakePlusServices,
+    FakeDataServices,
+    FakeFoodServices {}
 
-export interface FakeServiceOptions {
-  controls: PlatformControls;
-  createEmptyDatabase: () => Database;
-  language: Language;
-  now: Date;
-}
-
-export function createFakeServices({
-  controls,
-  createEmptyDatabase,
-  language,
-  now,
-}: FakeServiceOptions): FakeServices {
+export function createFakeServices(options: FakeServiceOptions): FakeServices {
+  const base = createFakeBaseServices(options);
   return {
-    clock: createFakeClock(now),
-    controls,
-    databaseFile: createFakeDatabaseFile(createEmptyDatabase),
-    device: createFakeDevice(language),
+    ...base,
+    ...createFakeHealthServices(base),
+    ...createFakeSharingServices(base),
+    ...createFakeAiServices(base),
+    ...createFakePlusServices(base),
+    ...createFakeDataServices(base),
+    ...createFakeFoodServices(base),
   };
 }

@@ -1,6 +1,6 @@
 import type { Database } from '../../src/database/database';
-import { insertRows } from '../../src/database/insert-rows';
 import { saveGoals } from '../../src/database/goals';
+import { insertRows } from '../../src/database/insert-rows';
 import { findProfile, saveProfile } from '../../src/database/profile';
 import { upsertSavedItem } from '../../src/database/saved-items';
 import { exerciseEntries, healthDays, mealEntries, weightEntries } from '../../src/database/schema';

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../hooks/use-services';
 import { Button } from '../ui/button';
 import { CenteredState } from '../ui/state-card';
 import { MessageScreen } from './message-screen';
@@ -24,12 +25,17 @@ function RenderErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement 
 }
 
 export function RenderErrorBoundary({ children }: PropsWithChildren): ReactElement {
+  const { crashReporter } = useServices();
   const queryClient = useQueryClient();
   // A query that failed would throw its cached error again.
   const removeFailedQueries = (): void =>
     queryClient.removeQueries({ predicate: (query) => query.state.status === 'error' });
   return (
-    <ErrorBoundary FallbackComponent={RenderErrorScreen} onReset={removeFailedQueries}>
+    <ErrorBoundary
+      FallbackComponent={RenderErrorScreen}
+      onError={(error) => crashReporter.reportError(error)}
+      onReset={removeFailedQueries}
+    >
       {children}
     </ErrorBoundary>
   );

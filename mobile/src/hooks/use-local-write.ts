@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { publishDailyState } from '../actions/publish-daily-state';
 import type { AppDependencies } from '../services/services';
 import { useShowToast } from '../ui/toast';
 import { LOCAL_QUERY_KEY } from './use-local-query';
@@ -21,7 +22,8 @@ export function useLocalWrite(): RunWrite {
       try {
         await write(dependencies);
         return true;
-      } catch {
+      } catch (error) {
+        dependencies.crashReporter.reportError(error);
         dependencies.controls.playHaptic('error');
         showToast({ message: t('common.saveFailed'), isError: true });
         return false;
@@ -32,6 +34,7 @@ export function useLocalWrite(): RunWrite {
           predicate: (query) => query.getObserversCount() === 0,
         });
         await queryClient.invalidateQueries({ queryKey: LOCAL_QUERY_KEY });
+        void publishDailyState(dependencies);
       }
     },
     [dependencies, queryClient, showToast, t],

@@ -1,4 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import List from 'lucide-react-native/icons/list';
 import type { ReactElement } from 'react';
@@ -16,6 +18,8 @@ import { AddEntryButton } from './add-entry-button';
 const TABS = [
   { routeName: 'Home', labelKey: 'common.tabs.home', icon: House },
   { routeName: 'Timeline', labelKey: 'common.tabs.timeline', icon: List },
+  { routeName: 'Trends', labelKey: 'common.tabs.trends', icon: ChartNoAxesColumn },
+  { routeName: 'Reports', labelKey: 'common.tabs.reports', icon: FileText },
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {

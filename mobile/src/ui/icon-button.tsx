@@ -16,6 +16,8 @@ interface IconButtonProps {
   color?: ColorName;
   /** The circle's diameter. The touch area is always at least 44 points. */
   size?: number;
+  /** `tile` has the height and corners of a compact `Button`. */
+  shape?: 'circle' | 'tile';
   isFilled?: boolean;
   isDisabled?: boolean;
 }
@@ -27,6 +29,7 @@ export function IconButton({
   tone = 'surface',
   color,
   size = 42,
+  shape = 'circle',
   isFilled,
   isDisabled,
 }: IconButtonProps): ReactElement {
@@ -40,7 +43,13 @@ export function IconButton({
       disabled={isDisabled}
       style={[styles.target, isDisabled && styles.disabled]}
     >
-      <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+      <View
+        style={[
+          styles.circle,
+          { width: size, height: size, backgroundColor },
+          shape === 'tile' && styles.tile,
+        ]}
+      >
         <Icon icon={icon} color={color ?? colorPair?.foreground ?? 'text'} isFilled={isFilled} />
       </View>
     </Touchable>
@@ -55,5 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   circle: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  tile: { width: 54, height: 46, borderRadius: RADIUS.control },
   disabled: { opacity: 0.3 },
 });

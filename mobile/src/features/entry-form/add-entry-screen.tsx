@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatFieldWeight } from '../../components/forms/field-text';
@@ -16,9 +16,16 @@ import { useServices } from '../../hooks/use-services';
 import { useSettings } from '../../hooks/use-settings';
 import { Button } from '../../ui/button';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { buildEmptyFormValues, readNewEntry, type EntryFormValues } from './entry-form-values';
+import {
+  buildEmptyFormValues,
+  readNewEntry,
+  type EntryFormValues,
+  type MealDraft,
+} from './entry-form-values';
 import { ExerciseSegment } from './exercise-segment';
+import { fillMealFields } from './fill-form';
 import { MealSegment } from './meal-segment';
+import { RecentWeightCard } from './recent-weight-card';
 import { SaveAsItemButton } from './save-as-item-button';
 import { TimeAndSlotChips } from './time-and-slot-chips';
 import { WeightFields } from './weight-fields';
@@ -29,6 +36,8 @@ type AddEntryParams = {
   localDate?: LocalDate;
   /** The default follows the time. */
   slot?: MealSlot;
+  /** Fills the meal fields. A screen above this one returns its result here. */
+  mealDraft?: MealDraft;
 };
 
 const ENTRY_KINDS: EntryKind[] = ['meal', 'exercise', 'weight'];
@@ -62,6 +71,11 @@ export function AddEntryScreen({
   const { submitForm, closeScreen, discardSheet } = useFormScreen(form, (values) =>
     addEntries([readNewEntry(values, kind, device.generateId(), weightUnit)]),
   );
+
+  const { reset } = form;
+  useEffect(() => {
+    if (params.mealDraft) fillMealFields({ reset }, params.mealDraft);
+  }, [params.mealDraft, reset]);
 
   /** Logs at once and leaves the sheet open, with the search text cleared for the next item. */
   async function quickAddEntries(entries: Entry[]): Promise<void> {
@@ -99,6 +113,7 @@ export function AddEntryScreen({
         {kind === 'meal' && <MealSegment onQuickAdd={quickAddEntries} />}
         {kind === 'exercise' && <ExerciseSegment onQuickAdd={quickAddEntries} />}
         {kind === 'weight' && <WeightFields />}
+        {kind === 'weight' && <RecentWeightCard />}
         {discardSheet}
       </SheetScreen>
     </FormProvider>

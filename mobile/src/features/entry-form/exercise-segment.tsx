@@ -9,6 +9,7 @@ import { useLocalQuery } from '../../hooks/use-local-query';
 import { useToday } from '../../hooks/use-now';
 import { useServices } from '../../hooks/use-services';
 import type { EntryFormValues, ExerciseDraft } from './entry-form-values';
+import { ExerciseEstimate } from './exercise-estimate';
 import { fillExerciseFields } from './fill-form';
 import { SuggestionList } from './suggestion-list';
 import { UntrackedSwitch } from './untracked-switch';
@@ -37,6 +38,7 @@ export function ExerciseSegment({ onQuickAdd }: { onQuickAdd: (entries: Entry[])
   return (
     <>
       <ExerciseFields />
+      <ExerciseEstimate />
       <UntrackedSwitch />
       <SuggestionList
         kind="exercise"

@@ -11,6 +11,7 @@ import { useToday } from '../../hooks/use-now';
 import { useServices } from '../../hooks/use-services';
 import type { EntryFormValues, MealDraft } from './entry-form-values';
 import { fillMealFields } from './fill-form';
+import { MealEstimateButtons } from './meal-estimate-buttons';
 import { SuggestionList } from './suggestion-list';
 
 function buildMealDraft({ item, isSaved }: Suggestion<Food>): MealDraft {
@@ -36,6 +37,7 @@ export function MealSegment({ onQuickAdd }: { onQuickAdd: (entries: Entry[]) => 
   return (
     <>
       <FoodFields namePlaceholder={t('fields.foodPlaceholder')} />
+      <MealEstimateButtons />
       <SuggestionList
         kind="meal"
         suggestions={suggestions}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { IconButton } from '../../ui/icon-button';
 import { BalanceCard, FirstRunCard } from './balance-card';
 import { MetricCards } from './metric-cards';
+import { UsualMealRow } from './usual-meal-row';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -21,15 +23,22 @@ export function HomeScreen(): ReactElement {
       title={t('common.today')}
       subtitle={formatDate(overview.summary.localDate, 'weekdayMonthDay')}
       actions={
-        <IconButton
-          icon={Settings}
-          label={t('settings.title')}
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <IconButton
+            icon={MessageCircle}
+            label={t('home.openAsk')}
+            onPress={() => navigation.navigate('Ask')}
+          />
+          <IconButton
+            icon={Settings}
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
     >
       {overview.isFirstRun ? <FirstRunCard /> : <BalanceCard summary={overview.summary} />}
-      <DailyGuideCard overview={overview} />
+      <DailyGuideCard overview={overview} nextMealAction={<UsualMealRow overview={overview} />} />
       <MetricCards overview={overview} />
     </TabScreen>
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Lock from 'lucide-react-native/icons/lock';
@@ -7,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenBody } from '../../components/screen-body';
-import { Button } from '../../ui/button';
+import { Button, TextButton } from '../../ui/button';
 import { Gauge } from '../../ui/gauge';
 import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
@@ -24,12 +25,17 @@ const BENEFITS = [
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { openNextStep } = useOnboardingStep();
 
   const footer = (
     <>
       <Button label={t('onboarding.welcome.start')} onPress={openNextStep} />
+      <TextButton
+        label={t('onboarding.welcome.restore')}
+        onPress={() => navigation.navigate('FirstRestore')}
+      />
       <Text variant="caption" color="textSecondary" align="center" style={styles.disclaimer}>
         {t('onboarding.welcome.disclaimer')}
       </Text>

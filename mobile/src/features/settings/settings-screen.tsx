@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
+import Archive from 'lucide-react-native/icons/archive';
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Languages from 'lucide-react-native/icons/languages';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Target from 'lucide-react-native/icons/target';
@@ -9,12 +12,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '../../components/stack-screen';
 import { listSavedItems } from '../../database/saved-items';
+import { getLocalDate } from '../../domain/local-date';
 import { useDailySummary } from '../../hooks/use-daily-summaries';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useLocalQuery } from '../../hooks/use-local-query';
 import { useToday } from '../../hooks/use-now';
+import { useRelativeDates } from '../../hooks/use-relative-dates';
 import { useSettings } from '../../hooks/use-settings';
 import { ListGroup, ListRow, SectionHeader } from '../../ui/list';
+import { HealthRow } from './health-row';
+import { MealTimesRow } from './meal-times-row';
+import { PlanCard } from './plan-card';
 
 function DailyUseSection(): ReactElement {
   const { t } = useTranslation();
@@ -33,12 +41,8 @@ function DailyUseSection(): ReactElement {
           value={t('common.kcalValue', { kcal: formatNumber(goals.intakeKcal) })}
           onPress={() => navigate('Goals')}
         />
-        <ListRow
-          hasChevron
-          iconStyle={{ icon: Bell, color: 'protein' }}
-          title={t('settings.rows.mealTimes')}
-          onPress={() => navigate('MealTimes')}
-        />
+        <MealTimesRow />
+        <HealthRow />
         <ListRow
           hasChevron
           iconStyle={{ icon: Bookmark, color: 'fat' }}
@@ -82,6 +86,41 @@ function DisplaySection(): ReactElement {
   );
 }
 
+function DataSection(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { formatRelativeDate } = useRelativeDates();
+  const { lastBackupAt } = useSettings();
+  const lastBackupText =
+    lastBackupAt === null ? undefined : formatRelativeDate(getLocalDate(new Date(lastBackupAt)));
+  return (
+    <>
+      <SectionHeader title={t('settings.sections.data')} />
+      <ListGroup>
+        <ListRow
+          hasChevron
+          iconStyle={{ icon: Archive, color: 'steps' }}
+          title={t('settings.rows.backup')}
+          value={lastBackupText}
+          onPress={() => navigate('Backup')}
+        />
+        <ListRow
+          hasChevron
+          iconStyle={{ icon: ArrowDownUp, color: 'salt' }}
+          title={t('settings.rows.importExport')}
+          onPress={() => navigate('ImportExport')}
+        />
+        <ListRow
+          hasChevron
+          iconStyle={{ icon: ShieldCheck, color: 'sleep' }}
+          title={t('settings.rows.privacy')}
+          onPress={() => navigate('Privacy')}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
 function AboutSection(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
@@ -95,6 +134,12 @@ function AboutSection(): ReactElement {
           title={t('settings.rows.disclaimer')}
           onPress={() => navigate('Disclaimer')}
         />
+        <ListRow
+          hasChevron
+          iconStyle={{ icon: BookOpen, color: 'carb' }}
+          title={t('settings.rows.foodSources')}
+          onPress={() => navigate('FoodSources')}
+        />
       </ListGroup>
     </>
   );
@@ -104,8 +149,10 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <StackScreen title={t('settings.title')}>
+      <PlanCard />
       <DailyUseSection />
       <DisplaySection />
+      <DataSection />
       <AboutSection />
     </StackScreen>
   );

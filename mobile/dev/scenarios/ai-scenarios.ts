@@ -1,0 +1,3 @@
+import type { ScenariosByName } from './scenario';
+
+export const AI_SCENARIOS: ScenariosByName = {};

@@ -1,0 +1,3 @@
+import type { ScenariosByName } from './scenario';
+
+export const ASK_SCENARIOS: ScenariosByName = {};

@@ -1,0 +1,3 @@
+import type { ScenariosByName } from './scenario';
+
+export const TRENDS_SCENARIOS: ScenariosByName = {};

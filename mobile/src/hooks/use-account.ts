@@ -1,0 +1,15 @@
+import type { AccountStatus } from '@calorie-balance/contracts/account';
+import { getCachedAccount } from '../database/account-cache';
+import { hasPlusAccess } from '../domain/entitlement';
+import { useLocalQuery } from './use-local-query';
+import { useNow } from './use-now';
+
+/** Returns the plan and allowance as the server last stated them. */
+export function useAccount(): Partial<AccountStatus> {
+  return useLocalQuery(['account'], getCachedAccount);
+}
+
+/** True during a trial too. */
+export function useHasPlus(): boolean {
+  return hasPlusAccess(useAccount().entitlement, useNow());
+}

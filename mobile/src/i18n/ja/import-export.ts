@@ -1,0 +1,3 @@
+import type { importExport as english } from '../en/import-export';
+
+export const importExport: typeof english = {};

@@ -1,0 +1,3 @@
+import type { plus as english } from '../en/plus';
+
+export const plus: typeof english = {};

@@ -1,0 +1,23 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useAccountRefresh } from '../hooks/use-account-refresh';
+import { useCrashReporting } from '../hooks/use-crash-reporting';
+import { useHealthEffects } from '../hooks/use-health-effects';
+import { usePurchaseProcessing } from '../hooks/use-purchase-processing';
+
+/** Work that runs for as long as the app is open, whichever screen is shown. */
+function BackgroundEffects(): null {
+  useHealthEffects();
+  useAccountRefresh();
+  usePurchaseProcessing();
+  useCrashReporting();
+  return null;
+}
+
+export function renderBackgroundEffects({ children }: PropsWithChildren): ReactElement {
+  return (
+    <>
+      {children}
+      <BackgroundEffects />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { CrashReporter } from './crash-reporter';
+
+export interface DataServices {
+  crashReporter: CrashReporter;
+}
