@@ -1,1 +1,7 @@
-export interface SharingServices {}
+import type { FileSharer } from './file-sharer';
+import type { ViewCapturer } from './view-capturer';
+
+export interface SharingServices {
+  fileSharer: FileSharer;
+  viewCapturer: ViewCapturer;
+}
