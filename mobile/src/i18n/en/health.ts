@@ -1,1 +1,4 @@
-export const health = {};
+export const health = {
+  deniedOrEmpty: 'Not allowed, or no data in Health',
+  notAvailable: 'Not available',
+};

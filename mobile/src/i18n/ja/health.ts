@@ -1,3 +1,6 @@
 import type { health as english } from '../en/health';
 
-export const health: typeof english = {};
+export const health: typeof english = {
+  deniedOrEmpty: '未許可、またはデータなし',
+  notAvailable: '利用できません',
+};
