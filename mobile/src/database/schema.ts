@@ -190,3 +190,11 @@ export const accountCache = sqliteTable('account_cache', {
   entitlement: text('entitlement', { mode: 'json' }).$type<Entitlement>(),
   usage: text('usage', { mode: 'json' }).$type<Usage>(),
 });
+
+/** The AI estimate in progress while the photo picker is open, because Android may end the app then. */
+export const estimateDrafts = sqliteTable('estimate_drafts', {
+  id: integer('id').primaryKey(),
+  description: text('description').notNull(),
+  localDate: text('local_date').notNull(),
+  slot: text('slot', { enum: MEAL_SLOTS }).notNull(),
+});

@@ -48,6 +48,13 @@ CREATE TABLE `detached_health_samples` (
 	`health_sample_id` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `estimate_drafts` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`description` text NOT NULL,
+	`local_date` text NOT NULL,
+	`slot` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `excluded_days` (
 	`local_date` text PRIMARY KEY NOT NULL
 );
