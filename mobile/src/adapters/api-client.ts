@@ -86,7 +86,11 @@ export function createApiClient({
     }
   }
 
-  async function registerInstallation(): Promise<ServerResult<{ token: string }>> {
+  async function obtainToken(rejectedToken: string | null): Promise<ServerResult<{ token: string }>> {
+    // Another request or a restore may have stored a token since `rejectedToken` was read.
+    const token = await installationStore.readToken();
+    if (token !== null && token !== rejectedToken) return { status: 'succeeded', value: { token } };
+
     const body = { installationId: device.generateId(), timeZone: device.getTimeZone() };
     const result = await fetchResult({
       path: API_PATHS.installations,
@@ -106,7 +110,7 @@ export function createApiClient({
           result.status === 'failed' && result.reason === 'rejected' && result.error?.code === 'unauthorized';
         if (!isTokenUnknown) return result;
       }
-      pendingRegistration ??= registerInstallation().finally(() => (pendingRegistration = null));
+      pendingRegistration ??= obtainToken(storedToken).finally(() => (pendingRegistration = null));
       const registration = await pendingRegistration;
       return registration.status === 'failed' ? registration : fetchResult(request, registration.value.token);
     },
