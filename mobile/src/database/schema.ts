@@ -2,6 +2,7 @@ import type { Entitlement, Usage } from '@calorie-balance/contracts/account';
 import type { Source } from '@calorie-balance/contracts/ai-request';
 import type { ReportSummary } from '@calorie-balance/contracts/summaries';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { HealthMetric, HealthSyncStatus } from '../domain/health-metrics';
 import { MEAL_SLOTS } from '../domain/meal-slots';
 import { SEXES } from '../domain/profile';
 
@@ -110,6 +111,8 @@ export const bodyFatSamples = sqliteTable(
 /** Health samples that the user edited or deleted in the app. A sync leaves them alone. */
 export const detachedHealthSamples = sqliteTable('detached_health_samples', {
   healthSampleId: text('health_sample_id').primaryKey(),
+  /** Identifies the sample on another phone, where it has another ID. */
+  occurredAt: integer('occurred_at').notNull(),
 });
 
 export const healthDays = sqliteTable('health_days', {
@@ -124,8 +127,10 @@ export const healthDays = sqliteTable('health_days', {
 
 /** The outcome of the latest read of each health metric on this phone. */
 export const healthSyncStates = sqliteTable('health_sync_states', {
-  metric: text('metric').primaryKey(),
-  status: text('status').notNull(),
+  metric: text('metric').$type<HealthMetric>().primaryKey(),
+  status: text('status').$type<HealthSyncStatus>().notNull(),
+  /** The sample IDs or dates of that read. A sync removes only what this phone's store returned before. */
+  recordKeys: text('record_keys', { mode: 'json' }).$type<string[]>().notNull(),
   lastSyncedAt: integer('last_synced_at'),
 });
 

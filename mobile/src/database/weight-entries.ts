@@ -65,6 +65,10 @@ export function detachFromHealthStore(database: Database, entryId: string): void
     database.delete(bodyFatSamples).where(eq(bodyFatSamples.healthSampleId, sample.healthSampleId)).run();
   for (const healthSampleId of [weight.healthSampleId, sample?.healthSampleId]) {
     if (healthSampleId)
-      database.insert(detachedHealthSamples).values({ healthSampleId }).onConflictDoNothing().run();
+      database
+        .insert(detachedHealthSamples)
+        .values({ healthSampleId, occurredAt: weight.occurredAt })
+        .onConflictDoNothing()
+        .run();
   }
 }

@@ -45,7 +45,8 @@ CREATE TABLE `card_configs` (
 );
 --> statement-breakpoint
 CREATE TABLE `detached_health_samples` (
-	`health_sample_id` text PRIMARY KEY NOT NULL
+	`health_sample_id` text PRIMARY KEY NOT NULL,
+	`occurred_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `estimate_drafts` (
@@ -101,6 +102,7 @@ CREATE TABLE `health_days` (
 CREATE TABLE `health_sync_states` (
 	`metric` text PRIMARY KEY NOT NULL,
 	`status` text NOT NULL,
+	`record_keys` text NOT NULL,
 	`last_synced_at` integer
 );
 --> statement-breakpoint
