@@ -17,13 +17,20 @@ interface ScreenHeaderProps {
   title: ReactNode;
   actions?: ReactNode;
   leadingButton?: 'back' | 'close';
+  /** The default leaves the screen. */
+  onLeadingPress?: () => void;
 }
 
 type ScreenProps = ScreenHeaderProps & ScreenBodyProps;
 
 const LEADING_ICONS = { back: ChevronLeft, close: X };
 
-function ScreenHeader({ title, actions, leadingButton = 'back' }: ScreenHeaderProps): ReactElement {
+function ScreenHeader({
+  title,
+  actions,
+  leadingButton = 'back',
+  onLeadingPress,
+}: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
@@ -34,7 +41,7 @@ function ScreenHeader({ title, actions, leadingButton = 'back' }: ScreenHeaderPr
         <IconButton
           icon={LEADING_ICONS[leadingButton]}
           label={t(`common.${leadingButton}`)}
-          onPress={() => navigation.goBack()}
+          onPress={onLeadingPress ?? (() => navigation.goBack())}
         />
       </View>
       <Row justify="center" style={styles.title}>
@@ -65,10 +72,21 @@ function ScreenHeader({ title, actions, leadingButton = 'back' }: ScreenHeaderPr
 }
 
 /** A screen that is pushed onto the stack. */
-export function StackScreen({ title, actions, leadingButton, ...bodyProps }: ScreenProps): ReactElement {
+export function StackScreen({
+  title,
+  actions,
+  leadingButton,
+  onLeadingPress,
+  ...bodyProps
+}: ScreenProps): ReactElement {
   return (
     <Column flex={1} style={{ paddingTop: useSafeAreaInsets().top }}>
-      <ScreenHeader title={title} actions={actions} leadingButton={leadingButton} />
+      <ScreenHeader
+        title={title}
+        actions={actions}
+        leadingButton={leadingButton}
+        onLeadingPress={onLeadingPress}
+      />
       <ScreenBody {...bodyProps} />
     </Column>
   );
@@ -79,12 +97,18 @@ export function SheetScreen({
   title,
   actions,
   leadingButton = 'close',
+  onLeadingPress,
   ...bodyProps
 }: ScreenProps): ReactElement {
   const { SheetFrame } = usePlatformControls();
   return (
     <SheetFrame>
-      <ScreenHeader title={title} actions={actions} leadingButton={leadingButton} />
+      <ScreenHeader
+        title={title}
+        actions={actions}
+        leadingButton={leadingButton}
+        onLeadingPress={onLeadingPress}
+      />
       <ScreenBody {...bodyProps} />
     </SheetFrame>
   );

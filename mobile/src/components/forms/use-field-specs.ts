@@ -22,6 +22,8 @@ export interface FieldSpec {
   inputMode: 'text' | 'decimal' | 'numeric';
   /** The field's share of its row's width. The default is 1. */
   flex?: number;
+  enterKeyHint?: 'search';
+  onFocus?: () => void;
   /** Returns true, or the message to show. */
   validateText: (text: string) => true | string;
 }
