@@ -1,0 +1,107 @@
+import type { DailySummary } from './daily-summary';
+import { addDays, countDaysBetween, type DateRange, type LocalDate } from './local-date';
+import { calculateStatistics, METRIC_SELECTORS, type Metric } from './metrics';
+import { getPeriod, shiftPeriod, type Period } from './period';
+
+export interface ComparedDays {
+  currentDays: DailySummary[];
+  baselineDays: DailySummary[];
+}
+
+export interface WeekdayComparison {
+  localDate: LocalDate;
+  /** Null for today and for a day that is not logged. */
+  balanceKcal: number | null;
+  /** The average of the logged days among the four preceding same weekdays. */
+  baselineKcal: number | null;
+}
+
+const BASELINE_DAY_COUNT = 28;
+
+export function getLastElapsedDate({ endDate }: DateRange, today: LocalDate): LocalDate {
+  return endDate < today ? endDate : today;
+}
+
+/** Comparisons exist for weeks and months: a day maps to its week, a longer period to its latest month. */
+export function getComparablePeriod(period: Period, today: LocalDate): Period & { size: 'week' | 'month' } {
+  const size = period.size === 'day' || period.size === 'week' ? 'week' : 'month';
+  return { ...getPeriod(size, getLastElapsedDate(period, today)), size };
+}
+
+/** Returns equally many completed days from the start of `period` and of the one before, or null if none. */
+export function getComparedRanges(
+  period: Period,
+  today: LocalDate,
+): { current: DateRange; previous: DateRange } | null {
+  const previousPeriod = shiftPeriod(period, -1);
+  const lastDayIndex = Math.min(
+    countDaysBetween(period.startDate, today) - 1,
+    countDaysBetween(period.startDate, period.endDate),
+    countDaysBetween(previousPeriod.startDate, previousPeriod.endDate),
+  );
+  if (lastDayIndex < 0) return null;
+  const getRange = ({ startDate }: Period): DateRange => ({
+    startDate,
+    endDate: addDays(startDate, lastDayIndex),
+  });
+  return { current: getRange(period), previous: getRange(previousPeriod) };
+}
+
+export function listCompletedDays(
+  summaries: readonly DailySummary[],
+  { startDate, endDate }: DateRange,
+): DailySummary[] {
+  return summaries.filter(
+    ({ localDate, isToday }) => !isToday && localDate >= startDate && localDate <= endDate,
+  );
+}
+
+/** Returns `dateRange` with the four weeks before it. */
+export function extendByBaseline({ startDate, endDate }: DateRange): DateRange {
+  return { startDate: addDays(startDate, -BASELINE_DAY_COUNT), endDate };
+}
+
+function listBaselineDays(summaries: readonly DailySummary[], localDate: LocalDate): DailySummary[] {
+  return listCompletedDays(summaries, {
+    startDate: addDays(localDate, -BASELINE_DAY_COUNT),
+    endDate: addDays(localDate, -1),
+  });
+}
+
+function isSameWeekday(first: DailySummary, second: DailySummary): boolean {
+  return countDaysBetween(first.localDate, second.localDate) % 7 === 0;
+}
+
+/** An unfinished week is compared with the same weekdays only. `summaries` covers `extendByBaseline(period)`. */
+export function selectFourWeekComparison(summaries: readonly DailySummary[], period: Period): ComparedDays {
+  const currentDays = listCompletedDays(summaries, period);
+  const baselineDays = listBaselineDays(summaries, period.startDate).filter(
+    (baselineDay) => period.size !== 'week' || currentDays.some((day) => isSameWeekday(baselineDay, day)),
+  );
+  return { currentDays, baselineDays };
+}
+
+/** Expenditure covers logged days only, so that intake minus expenditure is the balance. */
+export function calculateComparedAverage(days: readonly DailySummary[], metric: Metric): number | null {
+  const includedDays = metric === 'expenditure' ? days.filter(({ isLogged }) => isLogged) : days;
+  return calculateStatistics(includedDays, METRIC_SELECTORS[metric])?.average ?? null;
+}
+
+/** `summaries` covers `extendByBaseline(dateRange)`. */
+export function compareWithSameWeekdays(
+  summaries: readonly DailySummary[],
+  dateRange: DateRange,
+): WeekdayComparison[] {
+  return summaries
+    .filter(({ localDate }) => localDate >= dateRange.startDate)
+    .map((day) => {
+      const sameWeekdays = listBaselineDays(summaries, day.localDate).filter((other) =>
+        isSameWeekday(other, day),
+      );
+      return {
+        localDate: day.localDate,
+        balanceKcal: day.isToday ? null : METRIC_SELECTORS.balance(day),
+        baselineKcal: calculateComparedAverage(sameWeekdays, 'balance'),
+      };
+    });
+}
