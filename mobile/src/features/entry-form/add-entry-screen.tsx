@@ -38,6 +38,8 @@ type AddEntryParams = {
   slot?: MealSlot;
   /** Fills the meal fields. A screen above this one returns its result here. */
   mealDraft?: MealDraft;
+  /** Fills the meal's name only. */
+  foodName?: string;
 };
 
 const ENTRY_KINDS: EntryKind[] = ['meal', 'exercise', 'weight'];
@@ -72,7 +74,10 @@ export function AddEntryScreen({
     addEntries([readNewEntry(values, kind, device.generateId(), weightUnit)]),
   );
 
-  const { reset } = form;
+  const { reset, setValue } = form;
+  useEffect(() => {
+    if (params.foodName) setValue('foodName', params.foodName, { shouldDirty: true });
+  }, [params.foodName, setValue]);
   useEffect(() => {
     if (params.mealDraft) fillMealFields({ reset }, params.mealDraft);
   }, [params.mealDraft, reset]);
