@@ -35,6 +35,8 @@ export default defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      // The dev and build commands generate this module.
+      'import/no-unresolved': ['error', { ignore: ['/generated/food-catalog$'] }],
       'no-nested-ternary': 'error',
     },
   },
