@@ -1,1 +1,111 @@
-export const analysis = {};
+export const analysis = {
+  titles: {
+    weightOutlook: 'Weight outlook',
+    expenditureEstimate: 'Burn from your records',
+    periodComparison: 'Against last week or month',
+    weekdayComparison: 'Against your usual weekday',
+    balanceAndWeight: 'Balance and weight',
+    referenceValues: 'Reference values',
+  },
+  lockHint: 'Shows the Plus plans',
+  kcalPerDay: 'kcal a day',
+  perWeek: '{{unit}} a week',
+  requirements: {
+    title: 'A few more records needed',
+    message: 'This estimate is worked out from your meals and weight over the last {{days}} days.',
+    loggedDayCount: 'Days logged between weigh-ins',
+    weightCount: 'Days with a weight',
+    progress: '{{current}} of {{required}}',
+    addWeight: 'Log your weight',
+  },
+  expenditure: {
+    margin: '± {{kcal}} kcal a day',
+    interval: 'Likely range (80%)',
+    sources: { health: 'Health data', profile: 'From your profile' },
+    differences: {
+      health: {
+        lower: 'About {{kcal}} kcal lower than your health data says.',
+        higher: 'About {{kcal}} kcal higher than your health data says.',
+        same: 'About the same as your health data says.',
+      },
+      profile: {
+        lower: 'About {{kcal}} kcal lower than the estimate from your profile.',
+        higher: 'About {{kcal}} kcal higher than the estimate from your profile.',
+        same: 'About the same as the estimate from your profile.',
+      },
+    },
+    basis:
+      'From {{days}} days of meals and {{weights}} weigh-ins. Food that you don’t log makes it read low.',
+    incomplete_one: '{{count}} day looked partly logged and was left out.',
+    incomplete_other: '{{count}} days looked partly logged and were left out.',
+  },
+  outlook: {
+    monthParts: { early: 'Early {{month}}', middle: 'Mid-{{month}}', late: 'Late {{month}}' },
+    atTarget: 'to reach {{weight}}',
+    atCurrentPace: 'At your current pace',
+    inWeeks: '{{unit}} in {{weeks}} weeks',
+    statuses: {
+      reached: 'Your weight trend has reached your target of {{weight}}.',
+      distant: 'You’re heading toward {{weight}}, but at this pace you wouldn’t get there within two years.',
+      steady: 'Your weight is holding steady, so you’re not getting closer to {{weight}} for now.',
+      diverging: 'At this pace you’re moving away from your target of {{weight}}.',
+    },
+    projection: 'Outlook',
+    target: 'Target {{weight}}',
+    chartSummary: 'Weight outlook: {{current}} now, and between {{lower}} and {{upper}} on {{date}}.',
+  },
+  comparison: {
+    titles: {
+      week: { current: 'This week vs last', past: 'Against the week before' },
+      month: { current: 'This month vs last', past: 'Against the month before' },
+    },
+    dailyAverage: 'Daily average',
+    change: 'Change',
+    loggedDays: 'Days logged',
+    sameDayCount_one: 'Compares the first day of each.',
+    sameDayCount_other: 'Compares the same {{count}} days of each.',
+    notStarted: 'The comparison starts tomorrow, once the first day is complete.',
+    empty: 'Nothing to compare yet. Both periods need a logged day.',
+  },
+  weekday: {
+    context: 'vs your usual',
+    baseline: 'Same weekday, past 4 weeks',
+    usual: 'Usually {{kcal}}',
+    empty: 'Nothing to compare yet. This appears once you’ve logged the same weekday twice.',
+  },
+  balanceAndWeight: {
+    week: 'Week of',
+    balanceColumn: 'Balance, kcal',
+    weightColumn: 'Weight, {{unit}}',
+    loggedDays_one: '{{count}} day',
+    loggedDays_other: '{{count}} days',
+    verdicts: {
+      matching: 'Your weight is following your balance.',
+      higher: 'Your weight is running higher than your balance suggests.',
+      lower: 'Your weight is running lower than your balance suggests.',
+    },
+    explanation:
+      '{{kcal}} kcal a day works out to {{expected}} a week. Your weight trend is {{measured}} a week.',
+    causes: {
+      higher: 'Unlogged food, an overstated burn or water weight can cause this.',
+      lower: 'Overstated portions, unrecorded activity or water weight can cause this.',
+    },
+    footnote: 'Balance is the total of the logged days. Weight is the change in the weekly average.',
+    empty: 'Log meals and your weight to see them side by side, week by week.',
+  },
+  reference: {
+    pace: 'Weight pace',
+    paceValue: '{{percent}}% a week',
+    paceLimit: 'Within ±{{percent}}%',
+    paceDetail: '{{change}} a week, from the trend of {{dates}}',
+    paceMissing: 'Needs 3 weigh-ins over a week or more.',
+    percentRange: '{{min}}–{{max}}% of energy',
+    saltLimit: 'Under {{grams}} g a day',
+    verdicts: { below: 'Below', within: 'In range', above: 'Above' },
+    fastPace: 'Fast',
+    noVerdict: 'No verdict where under {{percent}}% of your calories state the nutrient.',
+    empty: 'Log meals with nutrients, or your weight, to compare them with reference values.',
+    source:
+      'Source: adult targets in the Dietary Reference Intakes for Japanese (Ministry of Health, Labour and Welfare). The weight pace is a common guideline.',
+  },
+};

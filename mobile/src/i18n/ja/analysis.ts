@@ -1,3 +1,112 @@
 import type { analysis as english } from '../en/analysis';
 
-export const analysis: typeof english = {};
+export const analysis: typeof english = {
+  titles: {
+    weightOutlook: '体重の見通し',
+    expenditureEstimate: '記録からみた消費カロリー',
+    periodComparison: '先週・先月との比較',
+    weekdayComparison: '同じ曜日との比較',
+    balanceAndWeight: '収支と体重',
+    referenceValues: '基準値との比較',
+  },
+  lockHint: 'Plusのプランを表示します',
+  kcalPerDay: 'kcal / 日',
+  perWeek: '{{unit}} / 週',
+  requirements: {
+    title: 'もう少し記録が必要です',
+    message: '直近{{days}}日間の食事と体重の記録から推定します。',
+    loggedDayCount: '体重を測った期間の食事記録',
+    weightCount: '体重の記録',
+    progress: '{{current}} / {{required}}日',
+    addWeight: '体重を記録',
+  },
+  expenditure: {
+    margin: '± {{kcal}} kcal / 日',
+    interval: '推定の範囲（80%）',
+    sources: { health: 'ヘルスデータ', profile: 'プロフィールからの推定' },
+    differences: {
+      health: {
+        lower: 'ヘルスデータの値より約{{kcal}} kcal低めです。',
+        higher: 'ヘルスデータの値より約{{kcal}} kcal高めです。',
+        same: 'ヘルスデータの値とほぼ同じです。',
+      },
+      profile: {
+        lower: 'プロフィールからの推定より約{{kcal}} kcal低めです。',
+        higher: 'プロフィールからの推定より約{{kcal}} kcal高めです。',
+        same: 'プロフィールからの推定とほぼ同じです。',
+      },
+    },
+    basis:
+      '食事{{days}}日分と体重{{weights}}回分の記録から計算しました。食事の記録もれがあると低めに出ます。',
+    incomplete_one: '記録が途中とみられる{{count}}日分は除いています。',
+    incomplete_other: '記録が途中とみられる{{count}}日分は除いています。',
+  },
+  outlook: {
+    monthParts: { early: '{{month}}上旬', middle: '{{month}}中旬', late: '{{month}}下旬' },
+    atTarget: 'ごろに {{weight}}',
+    atCurrentPace: '今のペースなら',
+    inWeeks: '{{unit}}（{{weeks}}週間後）',
+    statuses: {
+      reached: '体重の傾向は、目標の{{weight}}に到達しています。',
+      distant: '目標の{{weight}}に向かっていますが、今のペースでは2年以内には届かない見込みです。',
+      steady: '体重は横ばいで、今のところ目標の{{weight}}には近づいていません。',
+      diverging: '今のペースでは、目標の{{weight}}から離れていく見込みです。',
+    },
+    projection: '見通し',
+    target: '目標 {{weight}}',
+    chartSummary: '体重の見通し：現在{{current}}、{{date}}には{{lower}}から{{upper}}の見込みです。',
+  },
+  comparison: {
+    titles: {
+      week: { current: '今週と先週', past: '前の週との比較' },
+      month: { current: '今月と先月', past: '前の月との比較' },
+    },
+    dailyAverage: '1日平均',
+    change: '差',
+    loggedDays: '記録日数',
+    sameDayCount_one: 'それぞれの初日を比べています。',
+    sameDayCount_other: 'それぞれ最初の{{count}}日間を比べています。',
+    notStarted: '初日の記録がそろう明日から比較できます。',
+    empty: 'まだ比較できません。両方の期間に食事の記録が必要です。',
+  },
+  weekday: {
+    context: 'いつもとの差',
+    baseline: '過去4週の同じ曜日',
+    usual: 'いつもは {{kcal}}',
+    empty: 'まだ比較できません。同じ曜日を2回記録すると表示されます。',
+  },
+  balanceAndWeight: {
+    week: '週の初日',
+    balanceColumn: '収支（kcal）',
+    weightColumn: '体重（{{unit}}）',
+    loggedDays_one: '{{count}}日分',
+    loggedDays_other: '{{count}}日分',
+    verdicts: {
+      matching: '体重はおおむね収支どおりに動いています。',
+      higher: '体重は収支からの計算より高めに推移しています。',
+      lower: '体重は収支からの計算より低めに推移しています。',
+    },
+    explanation:
+      '1日あたり{{kcal}} kcalの収支は、週に{{expected}}に相当します。実際の体重の傾向は週に{{measured}}です。',
+    causes: {
+      higher: '食事の記録もれ、消費カロリーの過大評価、体内の水分などが考えられます。',
+      lower: '食事量の多めの記録、記録されていない活動、体内の水分などが考えられます。',
+    },
+    footnote: '収支は記録した日の合計、体重は週平均の前週との差です。',
+    empty: '食事と体重を記録すると、週ごとに並べて確認できます。',
+  },
+  reference: {
+    pace: '体重の変化ペース',
+    paceValue: '週 {{percent}}%',
+    paceLimit: '±{{percent}}%以内',
+    paceDetail: '週に{{change}}（{{dates}}の傾向）',
+    paceMissing: '1週間以上にわたる3回以上の体重記録が必要です。',
+    percentRange: 'エネルギー比 {{min}}〜{{max}}%',
+    saltLimit: '1日 {{grams}} g未満',
+    verdicts: { below: '少なめ', within: '範囲内', above: '多め' },
+    fastPace: '速め',
+    noVerdict: '栄養素の記録が摂取カロリーの{{percent}}%に満たない項目は判定しません。',
+    empty: '栄養素つきの食事や体重を記録すると、基準値と比べられます。',
+    source: '出典：厚生労働省「日本人の食事摂取基準」の成人の目標量。体重の変化ペースは一般的な目安です。',
+  },
+};
