@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { Period } from '../../domain/period';
+import { Card, CardHeader } from '../../ui/card';
+import type { IconStyle } from '../../ui/icon';
+import { ShareButton } from './share-button';
+
+interface ShareableCardProps extends PropsWithChildren {
+  title: string;
+  iconStyle?: IconStyle;
+  /** Shown after the title, in the shared image too. */
+  badge?: ReactNode;
+  period: Period;
+}
+
+/** A card with a Share button in its header. */
+export function ShareableCard({
+  title,
+  iconStyle,
+  badge,
+  period,
+  children,
+}: ShareableCardProps): ReactElement {
+  function renderCard(button?: ReactNode): ReactElement {
+    const trailing = (
+      <>
+        {badge}
+        {button}
+      </>
+    );
+    return (
+      <Card>
+        <CardHeader title={title} iconStyle={iconStyle} trailing={trailing} />
+        {children}
+      </Card>
+    );
+  }
+
+  return renderCard(
+    <ShareButton cardTitle={title} period={period}>
+      {renderCard()}
+    </ShareButton>,
+  );
+}
