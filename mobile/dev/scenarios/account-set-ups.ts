@@ -23,7 +23,8 @@ export async function setUpAccount(
   { services, database }: ScenarioContext,
   { entitlement = {}, usedCount = 0, points = 0 }: AccountState,
 ): Promise<void> {
-  const { account, installationStore } = services;
+  const { account, billing, installationStore } = services;
+  billing.storeAccount.hasUsedTrial = entitlement.hasUsedTrial ?? false;
   account.updateEntitlement(entitlement);
   account.setUsedCount(usedCount);
   account.addPoints(points);

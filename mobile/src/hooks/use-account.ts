@@ -1,6 +1,6 @@
 import type { AccountStatus } from '@calorie-balance/contracts/account';
 import { getCachedAccount } from '../database/account-cache';
-import { hasPlusAccess } from '../domain/entitlement';
+import { getPlanStatus, hasPlusAccess, type PlanStatus } from '../domain/entitlement';
 import { useLocalQuery } from './use-local-query';
 import { useNow } from './use-now';
 
@@ -12,4 +12,8 @@ export function useAccount(): Partial<AccountStatus> {
 /** True during a trial too. */
 export function useHasPlus(): boolean {
   return hasPlusAccess(useAccount().entitlement, useNow());
+}
+
+export function usePlanStatus(): PlanStatus {
+  return getPlanStatus(useAccount().entitlement, useNow());
 }
