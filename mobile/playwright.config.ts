@@ -2,8 +2,29 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/find-chromium';
 
 const PREVIEW_PORT = 8190;
+const SERVER_PORT = 8790;
+
 /** Set PREVIEW_URL to test against a running `npm run dev` instead of a new export. */
 const runningPreviewUrl = process.env.PREVIEW_URL;
+
+const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432');
+databaseUrl.pathname = 'calorie_balance_e2e';
+
+const WEB_SERVERS = [
+  {
+    command: 'npm run dev',
+    cwd: '../server',
+    port: SERVER_PORT,
+    env: { PORT: String(SERVER_PORT), DATABASE_URL: databaseUrl.href },
+  },
+  {
+    command: `npm run export && npx expo serve --port ${PREVIEW_PORT}`,
+    cwd: 'dev/browser',
+    port: PREVIEW_PORT,
+    timeout: 600_000,
+    env: { EXPO_PUBLIC_SERVER_URL: `http://127.0.0.1:${SERVER_PORT}` },
+  },
+];
 
 export default defineConfig({
   testDir: 'e2e',
@@ -25,14 +46,5 @@ export default defineConfig({
     { name: 'flows', testMatch: '*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
   ],
-  webServer: runningPreviewUrl
-    ? []
-    : [
-        {
-          command: `npm run export && npx expo serve --port ${PREVIEW_PORT}`,
-          cwd: 'dev/browser',
-          port: PREVIEW_PORT,
-          timeout: 600_000,
-        },
-      ],
+  webServer: runningPreviewUrl ? [] : WEB_SERVERS,
 });
