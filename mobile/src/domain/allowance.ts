@@ -24,6 +24,6 @@ export function calculateAllowance({ entitlement, usage }: Partial<AccountStatus
   };
 }
 
-export function isLimitReached({ remainingCount, points }: Allowance): boolean {
-  return remainingCount === 0 && points === 0;
+export function countAvailableRequests({ remainingCount, points }: Allowance): number {
+  return remainingCount + points;
 }

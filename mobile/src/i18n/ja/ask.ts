@@ -1,3 +1,39 @@
 import type { ask as english } from '../en/ask';
 
-export const ask: typeof english = {};
+export const ask: typeof english = {
+  title: 'AIに相談',
+  newThread: '新しい相談',
+  introTitle: '記録について相談しましょう',
+  introMessage: '最近の食事・活動・体重をもとにお答えします。',
+  suggestionsTitle: '質問の例',
+  dailyTotals: '日別合計',
+  question: '質問',
+  placeholder: '記録について質問する',
+  send: '送信',
+  disclaimer: 'AIの推定であり、医療上の助言ではありません',
+  pending: '考えています…',
+  unanswered: 'まだ回答がありません',
+  showEarlier: '以前のメッセージを表示',
+  offline: { title: 'オフラインです', message: 'これまでの相談は、このまま読めます。' },
+  suggestions: {
+    nextMeal: '{{kcal}} kcal以内の{{slot}}は？',
+    salt: '塩分はとりすぎ？',
+    progress: '目標に向けて順調？',
+    protein: 'たんぱく質を増やすには？',
+    change: 'ひとつ変えるなら何がいい？',
+    success: 'よかった点は？',
+  },
+  history: {
+    title: '相談履歴',
+    emptyTitle: 'まだ相談はありません',
+    emptyMessage: '質問と回答は、この端末に保存されます。',
+    start: '質問する',
+    deleteThread: '「{{title}}」を削除',
+    deleteTitle: 'この相談を削除しますか？',
+    deleteMessage: '「{{title}}」と回答を削除します。元には戻せません。',
+    deleted: '相談を削除しました',
+    hiddenTitle_one: '以前の相談{{count}}件は非表示です',
+    hiddenTitle_other: '以前の相談{{count}}件は非表示です',
+    hiddenMessage: '無料プランでは最新の{{threadCount}}件を表示します。削除はされず、Plusですべて読めます。',
+  },
+};

@@ -1,0 +1,88 @@
+import type { DayTotals, RecordSummary } from '@calorie-balance/contracts/summaries';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormatters } from '../../hooks/use-formatters';
+import { Column, Row } from '../../ui/layout';
+import { ListGroup, ListRow, SectionHeader } from '../../ui/list';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
+import { ValueText } from '../../ui/value-text';
+
+const FIELDS = [
+  { key: 'intakeKcal', metric: 'intake', unit: 'kcal' },
+  { key: 'activeKcal', metric: 'activeEnergy', unit: 'kcal' },
+  { key: 'restingKcal', metric: 'restingEnergy', unit: 'kcal' },
+  { key: 'balanceKcal', metric: 'balance', unit: 'kcal' },
+  { key: 'proteinG', metric: 'protein', unit: 'g' },
+  { key: 'fatG', metric: 'fat', unit: 'g' },
+  { key: 'carbG', metric: 'carb', unit: 'g' },
+  { key: 'saltG', metric: 'salt', unit: 'g' },
+  { key: 'weightKg', metric: 'weight', unit: 'kg' },
+  { key: 'stepCount', metric: 'steps', unit: undefined },
+  { key: 'sleepMinutes', metric: 'sleep', unit: 'minutes' },
+  { key: 'waterMl', metric: 'water', unit: 'ml' },
+] as const;
+
+function TotalsRow({ title, totals }: { title: string; totals: Omit<DayTotals, 'date'> }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const minWidth = useIsLargeText() ? '50%' : '25%';
+  return (
+    <Column gap="sm" style={styles.row}>
+      <Text weight="semibold">{title}</Text>
+      <Row canWrap align="flex-start" style={styles.grid}>
+        {FIELDS.map(({ key, metric, unit }) => {
+          const value = totals[key];
+          if (value === undefined) return null;
+          const isEstimated = key === 'restingKcal' && totals.isRestingEstimated;
+          return (
+            <Column key={key} style={[styles.cell, { minWidth }]}>
+              <Text variant="caption" color="textSecondary">
+                {t(isEstimated ? 'ai.sentData.estimatedResting' : `common.metrics.${metric}`)}
+              </Text>
+              <ValueText
+                variant="label"
+                value={formatNumber(value, unit === 'g' || unit === 'kg' ? 1 : 0)}
+                unit={unit && t(`common.units.${unit}`)}
+              />
+            </Column>
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
+
+export function SummarySection({ title, summary }: { title: string; summary: RecordSummary }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { goals, days } = summary;
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ListGroup>
+        <TotalsRow title={t('ai.sentData.goals')} totals={{ ...goals, weightKg: goals.targetWeightKg }} />
+        {days.length === 0 && <ListRow title={t('ai.sentData.noDays')} titleColor="textSecondary" />}
+        {days.toReversed().map((day) => (
+          <TotalsRow
+            key={day.date}
+            title={
+              day.isPartial
+                ? t('ai.sentData.partialDay', { date: formatDate(day.date, 'shortWeekdayMonthDay') })
+                : formatDate(day.date, 'shortWeekdayMonthDay')
+            }
+            totals={day}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  grid: { rowGap: SPACING.sm },
+  cell: { paddingRight: SPACING.xs },
+});

@@ -1,0 +1,111 @@
+import type { Usage } from '@calorie-balance/contracts/account';
+import type { AiRequest } from '@calorie-balance/contracts/ai-request';
+import { useEffect, useRef, useState } from 'react';
+import { getCachedAccount, updateCachedAccount } from '../database/account-cache';
+import { calculateAllowance, countAvailableRequests } from '../domain/allowance';
+import { classifyAiFailure, type AiFailure } from '../services/ai-failure';
+import type { ServerResult } from '../services/server-result';
+import { useRequestAiConsent } from './use-ai-consent';
+import { useAllowance } from './use-allowance';
+import { useFormatters } from './use-formatters';
+import { useLocalWrite } from './use-local-write';
+import { useAppDependencies } from './use-services';
+
+export type AiRequestState =
+  | { status: 'idle' | 'pending' }
+  /** The state ends when more than `availableCount` requests are available, as after a purchase. */
+  | { status: 'limitReached'; availableCount: number }
+  | { status: 'failed'; failure: AiFailure; retryRequest: () => void };
+
+interface AiTask<Response> {
+  /** The default is a new ID. A retry repeats it, so the server charges once. */
+  requestId?: string;
+  /** Runs once the request is permitted, and not on a retry. Resolving to false abandons the request. */
+  prepareRequest?: () => Promise<boolean>;
+  sendRequest: (fields: AiRequest, signal: AbortSignal) => Promise<ServerResult<Response>>;
+  onSuccess: (response: Response) => unknown;
+}
+
+export interface AiRequestControls {
+  state: AiRequestState;
+  /** Sends nothing while offline, past the limit, without consent or during another request. */
+  startRequest: <Response extends { usage: Usage }>(task: AiTask<Response>) => void;
+  cancelRequest: () => void;
+  /** Cancels without a message, and clears any failure. */
+  resetRequest: () => void;
+}
+
+const IDLE_STATE: AiRequestState = { status: 'idle' };
+
+function findUsage(result: ServerResult<{ usage: Usage }>): Usage | undefined {
+  if (result.status === 'succeeded') return result.value.usage;
+  return result.reason === 'rejected' ? result.error?.usage : undefined;
+}
+
+/** Every AI request goes through this hook. Unmounting cancels the request. */
+export function useAiRequest(): AiRequestControls {
+  const { clock, crashReporter, database, device, network } = useAppDependencies();
+  const { language } = useFormatters();
+  const runWrite = useLocalWrite();
+  const requestConsent = useRequestAiConsent();
+  const availableCount = countAvailableRequests(useAllowance());
+  const [state, setState] = useState<AiRequestState>(IDLE_STATE);
+  const activeController = useRef<AbortController | null>(null);
+  useEffect(() => () => activeController.current?.abort(), []);
+
+  function readAvailableCount(): number {
+    return countAvailableRequests(calculateAllowance(getCachedAccount(database), clock.getNow()));
+  }
+
+  function startRequest<Response extends { usage: Usage }>(task: AiTask<Response>): void {
+    if (activeController.current !== null || !network.isOnline()) return;
+    const { requestId = device.generateId(), prepareRequest, sendRequest, onSuccess } = task;
+    const retryRequest = (): void => startRequest({ requestId, sendRequest, onSuccess });
+    const controller = new AbortController();
+    activeController.current = controller;
+
+    async function runTask(): Promise<AiRequestState> {
+      if (readAvailableCount() === 0) return { status: 'limitReached', availableCount: 0 };
+      if (!(await requestConsent())) return IDLE_STATE;
+      setState({ status: 'pending' });
+      if (prepareRequest && !(await prepareRequest())) return IDLE_STATE;
+
+      const result = await sendRequest({ requestId, language }, controller.signal);
+      const usage = findUsage(result);
+      if (usage) await runWrite(() => updateCachedAccount(database, { usage }));
+      if (result.status === 'succeeded') {
+        if (activeController.current === controller) await onSuccess(result.value);
+        return IDLE_STATE;
+      }
+      const failure = classifyAiFailure(result);
+      return failure === 'limitReached'
+        ? { status: 'limitReached', availableCount: readAvailableCount() }
+        : { status: 'failed', failure, retryRequest };
+    }
+
+    function finishTask(finalState: AiRequestState): void {
+      if (activeController.current !== controller) return;
+      activeController.current = null;
+      setState(finalState);
+    }
+
+    runTask().then(finishTask, (error: unknown) => {
+      crashReporter.reportError(error);
+      finishTask({ status: 'failed', failure: 'serverError', retryRequest });
+    });
+  }
+
+  function resetRequest(): void {
+    activeController.current?.abort();
+    activeController.current = null;
+    setState(IDLE_STATE);
+  }
+
+  const isLimitLifted = state.status === 'limitReached' && availableCount > state.availableCount;
+  return {
+    state: isLimitLifted ? IDLE_STATE : state,
+    startRequest,
+    cancelRequest: () => activeController.current?.abort(),
+    resetRequest,
+  };
+}
