@@ -1,4 +1,4 @@
-import History from 'lucide-react-native/icons/history';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -29,7 +29,12 @@ function OfferIntroduction(): ReactElement | null {
   const { height } = useWindowDimensions();
   if (kind === 'lapsed')
     return (
-      <StateCard icon={History} color="plus" title={t('plus.paywall.lapsedTitle')} message={statusText} />
+      <StateCard
+        icon={RotateCcwClock}
+        color="plus"
+        title={t('plus.paywall.lapsedTitle')}
+        message={statusText}
+      />
     );
   return height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION ? <OutlookIllustration /> : null;
 }
