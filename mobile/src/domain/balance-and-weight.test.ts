@@ -26,7 +26,7 @@ describe('analyzeBalanceAndWeight', () => {
     const { weeks } = analyzeBalanceAndWeight(buildFiveWeeks(-550, -0.5));
 
     expect(weeks[0]).toMatchObject({
-      dateRange: { startDate: '2026-12-14', endDate: '2026-12-20' },
+      startDate: '2026-12-14',
       balance: { total: -3850 },
       weightChangeKg: expect.closeTo(-0.5),
     });

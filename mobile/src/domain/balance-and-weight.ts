@@ -9,7 +9,7 @@ import { KCAL_PER_KG } from './units';
 import { calculateWeightPace } from './weight-trend';
 
 export interface WeeklyBalance {
-  dateRange: DateRange;
+  startDate: LocalDate;
   balance: MetricStatistics | null;
   /** The week's average weight minus that of the week before. */
   weightChangeKg: number | null;
@@ -60,13 +60,14 @@ function assessAgreement(days: readonly DailySummary[]): WeightAgreement | null 
 export function analyzeBalanceAndWeight(summaries: readonly DailySummary[]): BalanceAndWeight {
   const completedDays = summaries.filter(({ isToday }) => !isToday);
   const weeks = chunk(completedDays, 7).flatMap((days, weekIndex, daysByWeek): WeeklyBalance[] => {
-    const [previousDays, firstDay, lastDay] = [daysByWeek[weekIndex - 1], days.at(0), days.at(-1)];
-    if (!previousDays || !firstDay || !lastDay) return [];
+    const previousDays = daysByWeek[weekIndex - 1];
+    const [firstDay] = days;
+    if (!previousDays || !firstDay) return [];
     const weightKg = calculateComparedAverage(days, 'weight');
     const previousWeightKg = calculateComparedAverage(previousDays, 'weight');
     return [
       {
-        dateRange: { startDate: firstDay.localDate, endDate: lastDay.localDate },
+        startDate: firstDay.localDate,
         balance: calculateStatistics(days, METRIC_SELECTORS.balance),
         weightChangeKg: weightKg === null || previousWeightKg === null ? null : weightKg - previousWeightKg,
       },

@@ -78,7 +78,6 @@ describe('compareWithSameWeekdays', () => {
       { localDate: '2027-01-11', balanceKcal: -500, baselineKcal: -300 },
       { localDate: '2027-01-12', balanceKcal: null, baselineKcal: -300 },
       { localDate: '2027-01-13', balanceKcal: -100, baselineKcal: null },
-      { localDate: '2027-01-14', balanceKcal: null, baselineKcal: 0 },
     ]);
   });
 });

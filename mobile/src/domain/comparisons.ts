@@ -1,22 +1,36 @@
+import { mean } from 'es-toolkit/math';
 import type { DailySummary } from './daily-summary';
 import { addDays, countDaysBetween, type DateRange, type LocalDate } from './local-date';
 import { calculateStatistics, METRIC_SELECTORS, type Metric } from './metrics';
 import { getPeriod, shiftPeriod, type Period } from './period';
+import { roundTo } from './rounding';
 
 export interface ComparedDays {
   currentDays: DailySummary[];
   baselineDays: DailySummary[];
 }
 
-export interface WeekdayComparison {
+export interface ComparedRanges {
+  current: DateRange;
+  previous: DateRange;
+}
+
+/** A value is null if no logged day stands behind it. */
+export interface DayComparison {
   localDate: LocalDate;
-  /** Null for today and for a day that is not logged. */
   balanceKcal: number | null;
-  /** The average of the logged days among the four preceding same weekdays. */
   baselineKcal: number | null;
 }
 
-const BASELINE_DAY_COUNT = 28;
+/** Whole numbers, so that the displayed difference is that of the displayed averages. */
+interface ComparedAverages {
+  current: number;
+  baseline: number;
+  difference: number;
+}
+
+export const BASELINE_WEEK_COUNT = 4;
+const BASELINE_DAY_COUNT = 7 * BASELINE_WEEK_COUNT;
 
 export function getLastElapsedDate({ endDate }: DateRange, today: LocalDate): LocalDate {
   return endDate < today ? endDate : today;
@@ -29,10 +43,7 @@ export function getComparablePeriod(period: Period, today: LocalDate): Period & 
 }
 
 /** Returns equally many completed days from the start of `period` and of the one before, or null if none. */
-export function getComparedRanges(
-  period: Period,
-  today: LocalDate,
-): { current: DateRange; previous: DateRange } | null {
+export function getComparedRanges(period: Period, today: LocalDate): ComparedRanges | null {
   const previousPeriod = shiftPeriod(period, -1);
   const lastDayIndex = Math.min(
     countDaysBetween(period.startDate, today) - 1,
@@ -47,7 +58,7 @@ export function getComparedRanges(
   return { current: getRange(period), previous: getRange(previousPeriod) };
 }
 
-export function listCompletedDays(
+function listCompletedDays(
   summaries: readonly DailySummary[],
   { startDate, endDate }: DateRange,
 ): DailySummary[] {
@@ -87,21 +98,43 @@ export function calculateComparedAverage(days: readonly DailySummary[], metric: 
   return calculateStatistics(includedDays, METRIC_SELECTORS[metric])?.average ?? null;
 }
 
-/** `summaries` covers `extendByBaseline(dateRange)`. */
+/** Returns null unless both sides have a value. */
+export function compareAverages(
+  { currentDays, baselineDays }: ComparedDays,
+  metric: Metric,
+): ComparedAverages | null {
+  const currentAverage = calculateComparedAverage(currentDays, metric);
+  const baselineAverage = calculateComparedAverage(baselineDays, metric);
+  if (currentAverage === null || baselineAverage === null) return null;
+  const current = roundTo(currentAverage, 0);
+  const baseline = roundTo(baselineAverage, 0);
+  return { current, baseline, difference: current - baseline };
+}
+
+/**
+ * Pairs each completed day with the average of the four preceding same weekdays.
+ * `summaries` covers `extendByBaseline(dateRange)`.
+ */
 export function compareWithSameWeekdays(
   summaries: readonly DailySummary[],
   dateRange: DateRange,
-): WeekdayComparison[] {
-  return summaries
-    .filter(({ localDate }) => localDate >= dateRange.startDate)
-    .map((day) => {
-      const sameWeekdays = listBaselineDays(summaries, day.localDate).filter((other) =>
-        isSameWeekday(other, day),
-      );
-      return {
-        localDate: day.localDate,
-        balanceKcal: day.isToday ? null : METRIC_SELECTORS.balance(day),
-        baselineKcal: calculateComparedAverage(sameWeekdays, 'balance'),
-      };
-    });
+): DayComparison[] {
+  return listCompletedDays(summaries, dateRange).map((day) => {
+    const sameWeekdays = listBaselineDays(summaries, day.localDate).filter((other) =>
+      isSameWeekday(other, day),
+    );
+    return {
+      localDate: day.localDate,
+      balanceKcal: METRIC_SELECTORS.balance(day),
+      baselineKcal: calculateComparedAverage(sameWeekdays, 'balance'),
+    };
+  });
+}
+
+/** Averages over the days that have both values. Returns null if there is none. */
+export function calculateAverageDifferenceKcal(comparisons: readonly DayComparison[]): number | null {
+  const differences = comparisons.flatMap(({ balanceKcal, baselineKcal }) =>
+    balanceKcal === null || baselineKcal === null ? [] : [balanceKcal - baselineKcal],
+  );
+  return differences.length === 0 ? null : mean(differences);
 }

@@ -1,6 +1,5 @@
 import { mean, median } from 'es-toolkit/math';
 import { isNotNil } from 'es-toolkit/predicate';
-import type { DailySummary } from './daily-summary';
 
 /** One of a list of consecutive days. The weight is measured before the day's intake. */
 export interface EnergyRecord {
@@ -32,11 +31,6 @@ const IMPUTATION_ERROR_FRACTION = 0.18;
 const WEIGHT_WINDOW_RADIUS_READINGS = 3;
 const MAX_WEIGHT_FLUCTUATION_KG = 2.5;
 const MAX_DAILY_WEIGHT_CHANGE_KG = 0.15;
-
-/** Today's intake is left out, because the day is not over. */
-export function buildEnergyRecord({ isLogged, isToday, intakeKcal, weightKg }: DailySummary): EnergyRecord {
-  return { intakeKcal: isLogged && !isToday ? intakeKcal : null, weightKg };
-}
 
 function sliceAround<Item>(items: readonly Item[], index: number, radius: number): Item[] {
   return items.slice(Math.max(0, index - radius), index + radius + 1);

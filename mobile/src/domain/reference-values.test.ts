@@ -20,8 +20,8 @@ it.each([
 
 it.each([
   [-1, 'within'],
-  [-1.1, 'above'],
-  [1.1, 'above'],
+  [-1.1, 'fast'],
+  [1.1, 'fast'],
 ])('judges a weekly weight change of %d percent as %s', (percentPerWeek, expectedVerdict) => {
   expect(judgeWeightPace(percentPerWeek)).toBe(expectedVerdict);
 });

@@ -18,7 +18,7 @@ export const REFERENCE_VALUES: ReferenceValues = {
   saltLimitG: { male: 7.5, female: 6.5 },
 };
 
-export type ReferenceVerdict = 'below' | 'within' | 'above';
+export type ReferenceVerdict = 'below' | 'within' | 'above' | 'fast';
 
 /** Each verdict judges the rounded value that the user sees beside it. */
 export function judgeEnergyPercent(nutrient: Macronutrient, percent: number): ReferenceVerdict {
@@ -34,5 +34,5 @@ export function judgeSalt(saltG: number, sex: Sex): ReferenceVerdict {
 export function judgeWeightPace(percentPerWeek: number): ReferenceVerdict {
   return roundTo(Math.abs(percentPerWeek), 1) <= REFERENCE_VALUES.maxWeeklyWeightChangePercent
     ? 'within'
-    : 'above';
+    : 'fast';
 }

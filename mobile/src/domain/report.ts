@@ -1,4 +1,5 @@
 import { maxBy, minBy } from 'es-toolkit/array';
+import { GOAL_SELECTORS } from './chart-series';
 import type { DailySummary } from './daily-summary';
 import { isBalanceGoalMet, isIntakeGoalMet } from './goals';
 import { calculateStatistics, listCountedDays, METRIC_SELECTORS, type MetricStatistics } from './metrics';
@@ -16,6 +17,21 @@ export interface Report {
   bestDay: DailySummary | null;
   /** Null unless a day is further from its goal than `bestDay`. */
   worstDay: DailySummary | null;
+}
+
+export type GoalMetric = 'balance' | 'intake' | 'expenditure' | 'steps' | 'sleep' | 'water';
+
+/** Today and a day without a value meet no goal. */
+export function isGoalMet(day: DailySummary, metric: GoalMetric): boolean {
+  const value = METRIC_SELECTORS[metric](day);
+  if (day.isToday || value === null) return false;
+  if (metric === 'balance') return isBalanceGoalMet(value, day.goals.balanceKcal);
+  if (metric === 'intake') return isIntakeGoalMet(value, day.goals);
+  return value >= GOAL_SELECTORS[metric](day.goals);
+}
+
+export function countGoalDays(summaries: readonly DailySummary[], metric: GoalMetric): number {
+  return summaries.filter((day) => isGoalMet(day, metric)).length;
 }
 
 export function calculateGoalDifferenceKcal({ balanceKcal, goals }: DailySummary): number {
@@ -43,9 +59,8 @@ export function buildReport(summaries: readonly DailySummary[]): Report | null {
     expenditure,
     completedDayCount: summaries.filter(({ isToday }) => !isToday).length,
     loggedDayCount: loggedDays.length,
-    balanceGoalDayCount: loggedDays.filter((day) => isBalanceGoalMet(day.balanceKcal, day.goals.balanceKcal))
-      .length,
-    intakeGoalDayCount: loggedDays.filter((day) => isIntakeGoalMet(day.intakeKcal, day.goals)).length,
+    balanceGoalDayCount: countGoalDays(loggedDays, 'balance'),
+    intakeGoalDayCount: countGoalDays(loggedDays, 'intake'),
     bestDay,
     worstDay: worstDay === bestDay ? null : worstDay,
   };

@@ -2,20 +2,22 @@ import { meanBy } from 'es-toolkit/math';
 import { EXPENDITURE_KCAL_PER_KG } from './energy-filter';
 import { INTERVAL_Z_SCORE, type EnergyModel } from './expenditure-estimate';
 import { isTargetWeightReached, type Goals } from './goals';
+import type { LocalDate } from './local-date';
 import { KCAL_PER_KG } from './units';
 
 /** `lowerKg` and `upperKg` bound an 80% interval. */
-export interface ProjectedWeight {
+interface ProjectedWeight {
   weightKg: number;
   lowerKg: number;
   upperKg: number;
 }
 
 /** `distant` means that the weight moves toward the target but levels off or needs over two years. */
-export type TargetForecast =
+type TargetForecast =
   { status: 'approaching'; dayCount: number } | { status: 'reached' | 'distant' | 'steady' | 'diverging' };
 
 const RECENT_INTAKE_DAY_COUNT = 28;
+const MAX_WEIGHT_AGE_DAYS = 14;
 const MAX_FORECAST_DAY_COUNT = 730;
 /** A daily balance below this is less than 0.1 kg a month. */
 const STEADY_BALANCE_KCAL = 25;
@@ -68,4 +70,15 @@ export function forecastTarget(model: EnergyModel, goals: Goals): TargetForecast
   if (requiredFraction >= 1) return { status: 'distant' };
   const dayCount = Math.ceil((-Math.log(1 - requiredFraction) * KCAL_PER_KG) / EXPENDITURE_KCAL_PER_KG);
   return dayCount > MAX_FORECAST_DAY_COUNT ? { status: 'distant' } : { status: 'approaching', dayCount };
+}
+
+/** Without a recent weight, even the starting point of the outlook would be an extrapolation. */
+export function hasRecentWeight({ records }: EnergyModel): boolean {
+  return records.slice(-1 - MAX_WEIGHT_AGE_DAYS).some(({ weightKg }) => weightKg !== null);
+}
+
+export function getMonthPart(localDate: LocalDate): 'early' | 'middle' | 'late' {
+  const dayOfMonth = Number(localDate.slice(8));
+  if (dayOfMonth <= 10) return 'early';
+  return dayOfMonth <= 20 ? 'middle' : 'late';
 }

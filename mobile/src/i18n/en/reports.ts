@@ -1,1 +1,76 @@
-export const reports = {};
+export const reports = {
+  sizeLabel: 'Report',
+  sizes: { day: 'Daily', week: 'Weekly', month: 'Monthly' },
+  share: 'Share this report',
+  ofDays_one: 'of {{count}} day',
+  ofDays_other: 'of {{count}} days',
+  goalMet: 'Goal {{value}} · Met',
+  opening: {
+    completed: {
+      deficit: 'You burned <amount>{{kcal}}\u00A0kcal</amount> more than you ate{{ending}}',
+      surplus: 'You ate <amount>{{kcal}}\u00A0kcal</amount> more than you burned{{ending}}',
+      even: 'You ate exactly as much as you burned{{ending}}',
+    },
+    today: {
+      deficit: 'Today so far, you’ve burned <amount>{{kcal}}\u00A0kcal</amount> more than you’ve eaten.',
+      surplus: 'Today so far, you’ve eaten <amount>{{kcal}}\u00A0kcal</amount> more than you’ve burned.',
+      even: 'Today so far, you’ve eaten exactly as much as you’ve burned.',
+    },
+    endings: {
+      plain: '.',
+      goalMet: ', and met your goal.',
+      goalDays_one: ', and met your goal on {{met}} of {{count}} logged day.',
+      goalDays_other: ', and met your goal on {{met}} of {{count}} logged days.',
+    },
+  },
+  averages: { intake: 'Eaten a day', expenditure: 'Burned a day' },
+  weightChange: 'Weight change',
+  ranking: {
+    best: 'Best day',
+    worst: 'Furthest off',
+    closest: '{{date}}, closest to goal',
+    above: '{{date}}, {{kcal}} above goal',
+    below: '{{date}}, {{kcal}} below goal',
+    hint: 'Opens this day in Timeline',
+  },
+  meals: { title: 'Meals', separator: ', ', none: 'Nothing logged' },
+  openTimeline: 'Open in Timeline',
+  totals: {
+    title: 'Totals and goals',
+    loggedDays: 'Days logged',
+    balanceGoal: 'Balance goal met',
+    intakeGoal: 'Eating goal met',
+    average: 'That’s {{kcal}} kcal a day, over the days you logged.',
+    estimatedResting: 'Burned includes resting energy estimated from your profile.',
+    withoutToday: 'Today counts once it’s over.',
+  },
+  nutrients: {
+    title: 'Nutrients',
+    share: '{{label}} · {{percent}}%',
+    captions: {
+      day: 'Against your goals. Percentages are shares of calories.',
+      today: 'Today so far, against your goals. Percentages are shares of calories.',
+      average: 'Daily averages against your goals. Percentages are shares of calories.',
+    },
+  },
+  body: {
+    title: 'Body and habits',
+    goalDays_one: 'Goal met on {{met}} of {{count}} day',
+    goalDays_other: 'Goal met on {{met}} of {{count}} days',
+    averages: 'Steps, sleep and water are daily averages.',
+  },
+  fourWeeks: {
+    lockTitle: 'Compare with the past 4 weeks',
+    title: 'Against the past 4 weeks',
+    context: 'vs the 4-week average',
+    average: '4-week average',
+    weeksBefore: '−{{weeks}} wk',
+    caption: 'Daily averages, from the 4 weeks before to this report.',
+    sameWeekdaysCaption: 'Daily averages, from the same weekdays of the 4 weeks before to this report.',
+  },
+  empty: {
+    message: 'Log a meal and your report appears here, with your balance, goals and nutrients.',
+    excludedTitle: 'Left out of your reports',
+    excludedMessage: 'The meals of this period are on days that you excluded in Timeline.',
+  },
+};

@@ -1,29 +1,28 @@
 import { meanBy } from 'es-toolkit/math';
 import type { DailySummary } from './daily-summary';
-import { buildEnergyRecord } from './energy-records';
-import {
-  countUsableRecords,
-  fitEnergyModel,
-  type EnergyModel,
-  type RecordCounts,
-} from './expenditure-estimate';
+import type { EnergyRecord } from './energy-records';
 
-/** The daily expenditure that the other screens show. */
+/** The recent daily expenditure as the other screens show it. */
 export interface DisplayedExpenditure {
   kcal: number;
   source: 'health' | 'profile';
 }
 
-export interface EnergyAnalysis {
-  model: EnergyModel | null;
-  recordCounts: RecordCounts;
+/** The input of both estimate cards. */
+export interface EnergyHistory {
+  records: EnergyRecord[];
   displayedExpenditure: DisplayedExpenditure;
 }
 
-export const ANALYZED_DAY_COUNT = 90;
+export const HISTORY_DAY_COUNT = 90;
 
 const RECENT_DAY_COUNT = 28;
 const MIN_HEALTH_DAY_COUNT = 7;
+
+/** Today's intake is left out, because the day is not over. */
+function buildEnergyRecord({ isLogged, isToday, intakeKcal, weightKg }: DailySummary): EnergyRecord {
+  return { intakeKcal: isLogged && !isToday ? intakeKcal : null, weightKg };
+}
 
 function calculateDisplayedExpenditure(summaries: readonly DailySummary[]): DisplayedExpenditure {
   const recentDays = summaries.filter(({ isToday }) => !isToday).slice(-RECENT_DAY_COUNT);
@@ -35,13 +34,10 @@ function calculateDisplayedExpenditure(summaries: readonly DailySummary[]): Disp
   };
 }
 
-/** `summaries` holds the `ANALYZED_DAY_COUNT` days that end today. */
-export function analyzeEnergy(summaries: readonly DailySummary[]): EnergyAnalysis {
-  const records = summaries.map(buildEnergyRecord);
-  const displayedExpenditure = calculateDisplayedExpenditure(summaries);
+/** `summaries` holds the `HISTORY_DAY_COUNT` days that end today. */
+export function buildEnergyHistory(summaries: readonly DailySummary[]): EnergyHistory {
   return {
-    model: fitEnergyModel(records, displayedExpenditure.kcal),
-    recordCounts: countUsableRecords(records),
-    displayedExpenditure,
+    records: summaries.map(buildEnergyRecord),
+    displayedExpenditure: calculateDisplayedExpenditure(summaries),
   };
 }

@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
+import { ValueText, type ValuePart } from '../../ui/value-text';
+
+/** A card's main number, with one line of context. */
+export function Headline({ context, ...valuePart }: ValuePart & { context?: string }): ReactElement {
+  return (
+    <Row accessible canWrap align="baseline" justify="space-between" style={styles.headline}>
+      <ValueText {...valuePart} />
+      {context !== undefined && <Explanation>{context}</Explanation>}
+    </Row>
+  );
+}
+
+export function Explanation({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Text variant="label" weight="regular" color="textSecondary">
+      {children}
+    </Text>
+  );
+}
+
+export function Caption({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Text variant="caption" color="textSecondary">
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { columnGap: SPACING.sm } });

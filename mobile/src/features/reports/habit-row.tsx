@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MetricRow } from '../../components/analysis/card-row';
+import { useMetricFormat } from '../../components/charts/use-metric-format';
+import { useIsSharedImage } from '../../components/sharing/shared-image-context';
+import type { PeriodData } from '../../domain/chart-buckets';
+import { calculateStatistics, METRIC_SELECTORS } from '../../domain/metrics';
+import { countGoalDays } from '../../domain/report';
+import { useHealthAccess } from '../../hooks/use-health-access';
+import { TextButton } from '../../ui/button';
+import { CompoundValueText } from '../../ui/value-text';
+import { DayGoalRow } from './day-goal-row';
+import { findSingleDay } from './report-props';
+
+export const HABIT_METRICS = ['steps', 'sleep', 'water'] as const;
+
+export function HabitRow({
+  data,
+  metric,
+}: {
+  data: PeriodData;
+  metric: (typeof HABIT_METRICS)[number];
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatParts } = useMetricFormat(metric);
+  const { getDenialText, openHealthSettings } = useHealthAccess();
+  const isSharedImage = useIsSharedImage();
+  const denialText = getDenialText(metric);
+  if (denialText !== null) {
+    return (
+      <MetricRow metric={metric} subtitle={denialText}>
+        {!isSharedImage && (
+          <TextButton label={t('common.openSettings')} isInline onPress={openHealthSettings} />
+        )}
+      </MetricRow>
+    );
+  }
+
+  const statistics = calculateStatistics(data.summaries, METRIC_SELECTORS[metric]);
+  if (statistics === null) return <MetricRow metric={metric} subtitle={t('trends.chart.noValue')} />;
+  const singleDay = findSingleDay(data);
+  if (singleDay) return <DayGoalRow day={singleDay} metric={metric} value={statistics.total} />;
+
+  const subtitle = statistics.isTodayOnly
+    ? t('trends.todaySoFar')
+    : t('reports.body.goalDays', { met: countGoalDays(data.summaries, metric), count: statistics.dayCount });
+  return (
+    <MetricRow metric={metric} subtitle={subtitle}>
+      <CompoundValueText variant="title" parts={formatParts(statistics.average)} />
+    </MetricRow>
+  );
+}

@@ -1,0 +1,82 @@
+import MoveVertical from 'lucide-react-native/icons/move-vertical';
+import Target from 'lucide-react-native/icons/target';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Explanation } from '../../components/analysis/card-texts';
+import { KcalText } from '../../components/kcal-text';
+import { useIsSharedImage } from '../../components/sharing/shared-image-context';
+import type { DailySummary } from '../../domain/daily-summary';
+import type { Period } from '../../domain/period';
+import { calculateGoalDifferenceKcal } from '../../domain/report';
+import { useFormatters } from '../../hooks/use-formatters';
+import { Card, CardHeader } from '../../ui/card';
+import type { IconStyle } from '../../ui/icon';
+import { EqualColumns } from '../../ui/layout';
+import { SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import type { ReportProps } from './report-props';
+import { useOpenTimeline } from './use-open-timeline';
+
+type Rank = 'best' | 'worst';
+
+const RANK_STYLES: Record<Rank, IconStyle> = {
+  best: { icon: Target, color: 'expenditure' },
+  worst: { icon: MoveVertical, color: 'intake' },
+};
+
+function RankedDayCard({
+  rank,
+  day,
+  period,
+}: {
+  rank: Rank;
+  day: DailySummary;
+  period: Period;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatNumber } = useFormatters();
+  const openTimeline = useOpenTimeline();
+  const isSharedImage = useIsSharedImage();
+  const differenceKcal = calculateGoalDifferenceKcal(day);
+  const direction = differenceKcal > 0 ? 'above' : 'below';
+  const card = (
+    <Card style={styles.card}>
+      <CardHeader title={t(`reports.ranking.${rank}`)} iconStyle={RANK_STYLES[rank]} />
+      <KcalText kcal={day.balanceKcal} isSigned variant="value" />
+      <Explanation>
+        {t(`reports.ranking.${rank === 'best' ? 'closest' : direction}`, {
+          date: formatDate(day.localDate, period.size === 'week' ? 'shortWeekday' : 'monthDay'),
+          kcal: formatNumber(Math.abs(differenceKcal)),
+        })}
+      </Explanation>
+    </Card>
+  );
+  if (isSharedImage) return card;
+  return (
+    <Touchable
+      accessibilityHint={t('reports.ranking.hint')}
+      onPress={() => openTimeline(day.localDate)}
+      style={styles.touchable}
+    >
+      {card}
+    </Touchable>
+  );
+}
+
+export function RankedDays({
+  data: { period },
+  report: { bestDay, worstDay },
+}: ReportProps): ReactElement | null {
+  if (bestDay === null) return null;
+  const bestCard = <RankedDayCard rank="best" day={bestDay} period={period} />;
+  if (worstDay === null) return bestCard;
+  return (
+    <EqualColumns>
+      {bestCard}
+      <RankedDayCard rank="worst" day={worstDay} period={period} />
+    </EqualColumns>
+  );
+}
+
+const styles = StyleSheet.create({ touchable: { flexGrow: 1 }, card: { flexGrow: 1, gap: SPACING.xs } });

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BalanceChart } from '../../components/charts/balance-chart';
+import { MealSlotChart } from '../../components/charts/meal-slot-chart';
+import { calculateWeightChangeKg } from '../../domain/weight-change';
+import { useFormatters } from '../../hooks/use-formatters';
+import { Card } from '../../ui/card';
+import { Separator } from '../../ui/layout';
+import { OpeningSentence } from './opening-sentence';
+import { RankedDays } from './ranked-days';
+import { findSingleDay, type ReportProps } from './report-props';
+import { StatisticsRow, type Statistic } from './statistics-row';
+
+const PLOT_HEIGHT = 104;
+
+/** The top of a report, which is also its shared image. */
+export function ReportOverview({ data, report }: ReportProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatWeight, formatWeightChange, weightUnit } = useFormatters();
+  const singleDay = findSingleDay(data);
+  const isAverage = !singleDay && !report.balance.isTodayOnly;
+
+  function buildEnergyStatistic(metric: 'intake' | 'expenditure'): Statistic {
+    const label = isAverage ? t(`reports.averages.${metric}`) : t(`common.metrics.${metric}`);
+    return { label, value: formatNumber(report[metric].average), unit: t('common.units.kcal') };
+  }
+
+  function buildWeightStatistic(): Statistic {
+    const label = t('common.metrics.weight');
+    const changeKg = calculateWeightChangeKg(data.summaries);
+    if (changeKg !== null)
+      return { label: t('reports.weightChange'), value: formatWeightChange(changeKg), unit: weightUnit };
+    const onlyWeightKg = data.summaries.find(({ weightKg }) => weightKg !== null)?.weightKg;
+    return onlyWeightKg
+      ? { label, value: formatWeight(onlyWeightKg), unit: weightUnit }
+      : { label, value: t('common.noValue') };
+  }
+
+  return (
+    <>
+      <Card>
+        <OpeningSentence report={report} isDaily={singleDay !== undefined} />
+        {singleDay ? (
+          <MealSlotChart summary={singleDay} metric="intake" />
+        ) : (
+          <BalanceChart data={data} plotHeight={PLOT_HEIGHT} />
+        )}
+        <Separator />
+        <StatisticsRow
+          statistics={[
+            buildEnergyStatistic('intake'),
+            buildEnergyStatistic('expenditure'),
+            buildWeightStatistic(),
+          ]}
+        />
+      </Card>
+      {!singleDay && <RankedDays data={data} report={report} />}
+    </>
+  );
+}
