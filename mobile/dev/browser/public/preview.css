@@ -25,6 +25,10 @@ body {
   outline: none;
 }
 
+#root textarea {
+  field-sizing: content;
+}
+
 #status-bar,
 #home-indicator {
   position: absolute;
