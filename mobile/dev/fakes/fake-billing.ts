@@ -81,6 +81,8 @@ export function createFakeBilling(
       listTransactions(({ transactionId }) => !storeAccount.finishedTransactionIds.includes(transactionId)),
     listActiveSubscriptions: () =>
       listTransactions(({ expiresAt }) => expiresAt !== null && expiresAt > clock.getNow().getTime()),
+    findLatestSubscription: async () =>
+      (await listTransactions(({ expiresAt }) => expiresAt !== null)).at(-1) ?? null,
     syncPurchases: async () => ({ status: responses.sync }),
     subscribeToTransactions: () => noop,
     openSubscriptionManagement: () => device.openUrl('https://apps.apple.com/account/subscriptions'),

@@ -1,4 +1,7 @@
 import { POINTS_BY_PRODUCT_ID } from '@calorie-balance/contracts/purchases';
+import { compact } from 'es-toolkit/array';
+import { getCachedAccount } from '../database/account-cache';
+import type { Billing, StoreTransaction } from '../services/billing';
 import {
   hasCachedPlus,
   recordTransaction,
@@ -10,21 +13,22 @@ import {
 export type PurchaseOutcome =
   RecordingStatus | 'cancelled' | 'failed' | 'restored' | 'nothingToRestore' | 'restoreFailed';
 
+/** Even an expired subscription identifies the server's account, and with it the points. */
+async function listOwnedTransactions(billing: Billing): Promise<StoreTransaction[]> {
+  return compact([await billing.findLatestSubscription(), ...(await billing.listUnfinishedTransactions())]);
+}
+
 /** Sends everything that the store account owns to the server, without asking the user to sign in. */
 export async function recordOwnedPurchases(dependencies: PurchaseDependencies): Promise<PurchaseOutcome> {
-  const { billing } = dependencies;
-  const transactionLists = await Promise.all([
-    billing.listActiveSubscriptions(),
-    billing.listUnfinishedTransactions(),
-  ]).catch(() => null);
-  if (transactionLists === null) return 'restoreFailed';
+  const transactions = await listOwnedTransactions(dependencies.billing).catch(() => null);
+  if (transactions === null) return 'restoreFailed';
+  if (transactions.length === 0) return 'nothingToRestore';
 
-  const [subscriptions, unfinishedTransactions] = transactionLists;
-  const statuses = await recordTransactions(dependencies, [...subscriptions, ...unfinishedTransactions]);
+  const statuses = await recordTransactions(dependencies, transactions);
   const failureStatus = statuses.find((status) => status !== 'recorded');
   if (failureStatus) return failureStatus;
-  // The store can still list a subscription that the server knows to be refunded.
-  return hasCachedPlus(dependencies) || unfinishedTransactions.length > 0 ? 'restored' : 'nothingToRestore';
+  const points = getCachedAccount(dependencies.database).usage?.points ?? 0;
+  return hasCachedPlus(dependencies) || points > 0 ? 'restored' : 'nothingToRestore';
 }
 
 export async function restorePurchases(dependencies: PurchaseDependencies): Promise<PurchaseOutcome> {

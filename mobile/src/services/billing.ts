@@ -25,7 +25,9 @@ export interface Billing {
   purchaseProduct: (productId: string) => Promise<StorePurchaseResult>;
   listUnfinishedTransactions: () => Promise<StoreTransaction[]>;
   listActiveSubscriptions: () => Promise<StoreTransaction[]>;
-  /** Updates both lists from the store account. It can ask the user to sign in. */
+  /** Includes an expired subscription on the App Store. Google Play lists only active ones. */
+  findLatestSubscription: () => Promise<StoreTransaction | null>;
+  /** Reloads the purchases of the store account. It can ask the user to sign in. */
   syncPurchases: () => Promise<{ status: 'synced' | 'cancelled' | 'failed' }>;
   /** Reports transactions that complete outside `purchaseProduct`. Returns the unsubscribe function. */
   subscribeToTransactions: (listener: (transaction: StoreTransaction) => void) => () => void;

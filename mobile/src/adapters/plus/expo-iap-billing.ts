@@ -16,6 +16,7 @@ import { buildStoreRequest, fetchCatalog } from './expo-iap-catalog';
 import {
   convertPurchase,
   fetchActiveSubscriptions,
+  fetchLatestSubscription,
   fetchUnfinishedTransactions,
 } from './expo-iap-transactions';
 
@@ -85,6 +86,7 @@ export function createExpoIapBilling(): Billing {
     getCatalog: () => runConnected(fetchCatalog).catch(() => ({ status: 'unavailable' })),
     listUnfinishedTransactions: () => runConnected(fetchUnfinishedTransactions),
     listActiveSubscriptions: () => runConnected(fetchActiveSubscriptions),
+    findLatestSubscription: () => runConnected(fetchLatestSubscription),
 
     async purchaseProduct(productId) {
       requestedProductId = productId;

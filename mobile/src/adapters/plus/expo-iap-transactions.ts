@@ -1,5 +1,12 @@
 import { POINTS_BY_PRODUCT_ID } from '@calorie-balance/contracts/purchases';
-import { finishTransaction, getAvailablePurchases, getPendingTransactionsIOS, type Purchase } from 'expo-iap';
+import { maxBy } from 'es-toolkit/array';
+import {
+  finishTransaction,
+  getAllTransactionsIOS,
+  getAvailablePurchases,
+  getPendingTransactionsIOS,
+  type Purchase,
+} from 'expo-iap';
 import { Platform } from 'react-native';
 import type { StoreTransaction } from '../../services/billing';
 
@@ -36,4 +43,13 @@ export async function fetchUnfinishedTransactions(): Promise<StoreTransaction[]>
 export async function fetchActiveSubscriptions(): Promise<StoreTransaction[]> {
   const purchases = await getAvailablePurchases();
   return convertPurchases(purchases.filter((purchase) => !isPointPack(purchase)));
+}
+
+export async function fetchLatestSubscription(): Promise<StoreTransaction | null> {
+  const purchases: Purchase[] = await (Platform.OS === 'ios'
+    ? getAllTransactionsIOS()
+    : getAvailablePurchases());
+  const subscriptions = purchases.filter((purchase) => !isPointPack(purchase));
+  const latestSubscription = maxBy(subscriptions, ({ transactionDate }) => transactionDate);
+  return latestSubscription ? convertPurchase(latestSubscription) : null;
 }
