@@ -1,3 +1,4 @@
+import { WIDGET_NAME } from '../src/adapters/widget/widget-props';
 import type { Language } from '../src/domain/settings';
 import { COLORS } from '../src/ui/theme';
 import { NATIVE_TEXTS } from './health-texts';
@@ -29,8 +30,7 @@ const ANDROID_STRING_RESOURCES = {
 };
 
 const BALANCE_WIDGET = {
-  // Must equal the name that both layouts pass to createWidget.
-  name: 'BalanceWidget',
+  name: WIDGET_NAME,
   displayName: NATIVE_TEXTS.en.widgetName,
   description: NATIVE_TEXTS.en.widgetDescription,
   ios: {

@@ -8,6 +8,7 @@ export async function finishOnboarding(page: Page) {
   await page.getByRole('textbox', { name: 'Birth year' }).fill('1990');
   await page.getByRole('textbox', { name: 'Height' }).fill('162');
   await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Not now' }).click();
   await page.getByRole('textbox', { name: 'Target weight' }).fill('56');
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('button', { name: 'Start tracking' }).click();

@@ -12,6 +12,7 @@ export async function completeProfileStep() {
 
 export async function openGoalStep() {
   await completeProfileStep();
+  await pressButton('Not now');
 }
 
 export async function finishFromGoalStep() {

@@ -4,7 +4,9 @@ import {
   buildHealthDay,
   buildMealEntry,
   buildWeightEntry,
+  TODAY,
 } from '../seeds/builders';
+import { generateDemoActivity } from '../seeds/demo-activity';
 import { buildDemoDay } from '../seeds/demo-day';
 import { generateDemoHistory } from '../seeds/demo-history';
 import { seedRecords } from '../seeds/seed-records';
@@ -14,6 +16,25 @@ const LONG_NAMES = {
   en: 'Slow-roasted pork shoulder with apple sauce and crisp onions',
   ja: '国産豚肩ロースのじっくり低温ローストと自家製りんごソース、カリカリ玉ねぎと季節の温野菜添え、雑穀ごはん大盛りと具だくさん汁',
 };
+
+/** The health store has a month of activity and this morning's weighing. */
+export function setUpHealthRecords({ services: { healthStore, clock } }: ScenarioContext): void {
+  const occurredAt = new Date(`${TODAY}T07:02`).getTime();
+  healthStore.setRecords({
+    ...generateDemoActivity(clock.getNow()),
+    weight: [{ id: 'weight-sample', occurredAt, value: 68.4 }],
+    bodyFat: [{ id: 'body-fat-sample', occurredAt, value: 21.3 }],
+  });
+}
+
+/** An iPhone with health records, on which the app has not asked for any permission. */
+export function setUpFirstLaunch(context: ScenarioContext): void {
+  const { healthStore, notificationScheduler } = context.services;
+  setUpHealthRecords(context);
+  healthStore.setPlatform('healthKit');
+  healthStore.resetPermissions();
+  notificationScheduler.setPermission('requestable');
+}
 
 /** Onboarding is complete and nothing is logged. */
 export function setUpNewUser({ database }: ScenarioContext): void {

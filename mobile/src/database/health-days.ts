@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import type { HealthDay } from '../domain/health-day';
-import type { DateRange } from '../domain/local-date';
+import { HEALTH_DAY_FIELDS, type DailyMetric } from '../domain/health-metrics';
+import type { DateRange, LocalDate } from '../domain/local-date';
 import { matchDateRange, type Database } from './database';
 import { healthDays } from './schema';
 import { getSettings } from './settings';
@@ -19,4 +21,23 @@ export function listHealthDays(database: Database, dateRange: DateRange): Health
     sleepMinutes: isSleepEnabled ? row.sleepMinutes : null,
     waterMl: isWaterEnabled ? row.waterMl : null,
   }));
+}
+
+/** Sets one metric on each date of `totals`, and leaves the other metrics alone. Call it in a transaction. */
+export function saveDailyTotals(
+  database: Database,
+  metric: DailyMetric,
+  totals: readonly { localDate: LocalDate; value: number | null }[],
+  syncedAt: number,
+): void {
+  const changes = {
+    [HEALTH_DAY_FIELDS[metric]]: sql`${sql.placeholder('value')}`,
+    syncedAt: sql`${sql.placeholder('syncedAt')}`,
+  };
+  const statement = database
+    .insert(healthDays)
+    .values({ localDate: sql.placeholder('localDate'), ...changes })
+    .onConflictDoUpdate({ target: healthDays.localDate, set: changes })
+    .prepare();
+  for (const { localDate, value } of totals) statement.run({ localDate, value, syncedAt });
 }

@@ -63,11 +63,11 @@ export function detachFromHealthStore(database: Database, entryId: string): void
   );
   if (sample)
     database.delete(bodyFatSamples).where(eq(bodyFatSamples.healthSampleId, sample.healthSampleId)).run();
-  for (const healthSampleId of [weight.healthSampleId, sample?.healthSampleId]) {
+  for (const { healthSampleId, occurredAt } of sample ? [weight, sample] : [weight]) {
     if (healthSampleId)
       database
         .insert(detachedHealthSamples)
-        .values({ healthSampleId, occurredAt: weight.occurredAt })
+        .values({ healthSampleId, occurredAt })
         .onConflictDoNothing()
         .run();
   }

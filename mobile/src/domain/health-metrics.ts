@@ -1,3 +1,4 @@
+import type { HealthDay } from './health-day';
 import type { Settings } from './settings';
 
 /** The metrics that the balance and the weight log use. */
@@ -12,6 +13,14 @@ export type OptionalHealthMetric = (typeof OPTIONAL_HEALTH_METRICS)[number];
 export type SampleMetric = 'weight' | 'bodyFat';
 /** Stored as one total for each day. */
 export type DailyMetric = Exclude<HealthMetric, SampleMetric>;
+
+export const HEALTH_DAY_FIELDS = {
+  activeEnergy: 'activeKcal',
+  restingEnergy: 'restingKcal',
+  steps: 'stepCount',
+  sleep: 'sleepMinutes',
+  water: 'waterMl',
+} as const satisfies Record<DailyMetric, keyof HealthDay>;
 
 export const SWITCH_SETTING_KEYS = {
   steps: 'isStepsEnabled',
@@ -40,6 +49,10 @@ export interface HealthSyncState {
 
 /** `pending` lasts until the first attempt to read the metric has ended. */
 export type HealthMetricState = HealthSyncStatus | 'switchedOff' | 'pending';
+
+export function isSampleMetric(metric: HealthMetric): metric is SampleMetric {
+  return metric === 'weight' || metric === 'bodyFat';
+}
 
 export function listEnabledMetrics(settings: Settings): HealthMetric[] {
   return [

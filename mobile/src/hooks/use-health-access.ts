@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { listHealthSyncStates } from '../database/health-sync-states';
-import { listEnabledMetrics, type HealthMetric, type HealthMetricState } from '../domain/health-metrics';
+import {
+  listEnabledMetrics,
+  type HealthMetric,
+  type HealthMetricState,
+  type HealthSyncState,
+} from '../domain/health-metrics';
 import { useLocalQuery } from './use-local-query';
 import { useSettings } from './use-settings';
 
@@ -16,11 +21,19 @@ interface HealthAccess {
   openHealthSettings: () => void;
 }
 
+/** Returns the state of each enabled metric that a sync has tried to read. */
+export function useHealthSyncStates(): HealthSyncState[] {
+  const states = useLocalQuery(['healthSyncStates'], listHealthSyncStates);
+  return listEnabledMetrics(useSettings()).flatMap((metric) =>
+    states.filter((state) => state.metric === metric),
+  );
+}
+
 export function useHealthAccess(): HealthAccess {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const enabledMetrics = listEnabledMetrics(useSettings());
-  const syncStates = useLocalQuery(['healthSyncStates'], listHealthSyncStates);
+  const syncStates = useHealthSyncStates();
 
   function getMetricState(metric: HealthMetric): HealthMetricState {
     if (!enabledMetrics.includes(metric)) return 'switchedOff';

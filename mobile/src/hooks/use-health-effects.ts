@@ -1,1 +1,60 @@
-export function useHealthEffects(): void {}
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { publishDailyState } from '../actions/publish-daily-state';
+import type { LocalDate } from '../domain/local-date';
+import type { MainMealSlot } from '../domain/meal-slots';
+import { useHasProfile } from './use-has-profile';
+import { useHealthSyncStates } from './use-health-access';
+import { useSyncHealth } from './use-health-sync';
+import { useToday } from './use-now';
+import { useAppDependencies, useServices } from './use-services';
+
+/** Syncs on launch, on foreground, at midnight and after a restore. Each sync ends by publishing. */
+function useAutomaticSync(hasProfile: boolean): void {
+  const { device } = useServices();
+  const syncHealth = useSyncHealth();
+  const today = useToday();
+  const hasSyncStates = useHealthSyncStates().length > 0;
+  const lastSyncDate = useRef<LocalDate | null>(null);
+
+  useEffect(() => {
+    const isDue = lastSyncDate.current !== today || !hasSyncStates;
+    lastSyncDate.current = hasProfile ? today : null;
+    if (hasProfile && isDue) void syncHealth();
+  }, [hasProfile, hasSyncStates, today, syncHealth]);
+
+  useEffect(() => {
+    if (hasProfile) return device.subscribeToForeground(() => void syncHealth());
+  }, [hasProfile, device, syncHealth]);
+}
+
+/** A deleted database file leaves its widget and notifications behind. */
+function useClearedOutputs(hasProfile: boolean): void {
+  const dependencies = useAppDependencies();
+  useEffect(() => {
+    if (!hasProfile) void publishDailyState(dependencies);
+  }, [hasProfile, dependencies]);
+}
+
+function useNotificationTaps(hasProfile: boolean): void {
+  const { notificationScheduler } = useServices();
+  const navigation = useNavigation();
+  // The tap that launches the app is reported before the navigator has mounted, so it waits for a render.
+  const [tap, setTap] = useState<{ slot: MainMealSlot } | null>(null);
+
+  useEffect(() => {
+    if (hasProfile) return notificationScheduler.subscribeToTaps((slot) => setTap({ slot }));
+  }, [hasProfile, notificationScheduler]);
+
+  useEffect(() => {
+    // Pushing keeps what the user has typed into a form that is already open.
+    if (tap) navigation.dispatch(StackActions.push('AddEntry', { slot: tap.slot }));
+  }, [tap, navigation]);
+}
+
+export function useHealthEffects(): void {
+  const hasProfile = useHasProfile();
+  useAutomaticSync(hasProfile);
+  useClearedOutputs(hasProfile);
+  useNotificationTaps(hasProfile);
+}

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { GoalStepScreen } from '../features/onboarding/goal-step-screen';
+import { HealthStepScreen } from '../features/onboarding/health-step-screen';
 import { MealTimesStepScreen } from '../features/onboarding/meal-times-step-screen';
 import { OnboardingFormProvider } from '../features/onboarding/onboarding-form';
 import { ProfileStepScreen } from '../features/onboarding/profile-step-screen';
@@ -13,6 +14,7 @@ export const OnboardingStack = createNativeStackNavigator({
   screens: {
     Welcome: WelcomeScreen,
     ProfileStep: ProfileStepScreen,
+    HealthStep: HealthStepScreen,
     GoalStep: GoalStepScreen,
     MealTimesStep: MealTimesStepScreen,
   },

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { RefreshControl } from 'react-native';
 import { DailyGuideCard } from '../../components/daily-guide-card';
 import { TabScreen } from '../../components/tab-screen';
 import { useTodayOverview } from '../../hooks/use-daily-summaries';
 import { useFormatters } from '../../hooks/use-formatters';
+import { useSyncHealth } from '../../hooks/use-health-sync';
 import { IconButton } from '../../ui/icon-button';
+import { useColors } from '../../ui/theme-context';
 import { BalanceCard, FirstRunCard } from './balance-card';
+import { HealthDenialNote } from './health-denial-note';
 import { MetricCards } from './metric-cards';
 import { UsualMealRow } from './usual-meal-row';
 
@@ -16,12 +20,31 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
+  const colors = useColors();
   const overview = useTodayOverview();
+  const syncHealth = useSyncHealth();
+  // Only a pull shows the spinner. An automatic sync would otherwise shift the whole screen.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshHealthData(): Promise<void> {
+    setIsRefreshing(true);
+    await syncHealth();
+    setIsRefreshing(false);
+  }
 
   return (
     <TabScreen
       title={t('common.today')}
       subtitle={formatDate(overview.summary.localDate, 'weekdayMonthDay')}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refreshHealthData}
+          tintColor={colors.textSecondary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.surface}
+        />
+      }
       actions={
         <>
           <IconButton
@@ -38,6 +61,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       {overview.isFirstRun ? <FirstRunCard /> : <BalanceCard summary={overview.summary} />}
+      <HealthDenialNote metrics={['activeEnergy', 'restingEnergy']} />
       <DailyGuideCard overview={overview} nextMealAction={<UsualMealRow overview={overview} />} />
       <MetricCards overview={overview} />
     </TabScreen>

@@ -1,55 +1,38 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { METRIC_STYLES } from '../../components/icon-styles';
+import { HealthStatusCard } from '../../components/health-status-card';
 import type { TodayOverview } from '../../database/today-overview';
-import { isTargetWeightReached } from '../../domain/goals';
-import { useFormatters } from '../../hooks/use-formatters';
-import { useRelativeDates } from '../../hooks/use-relative-dates';
-import { Badge } from '../../ui/badge';
-import { Card, CardHeader } from '../../ui/card';
-import { Column } from '../../ui/layout';
+import { useHealthConnection } from '../../hooks/use-health-connection';
+import { EqualColumns } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { Touchable } from '../../ui/touchable';
-import { ValueText } from '../../ui/value-text';
+import { HealthDenialNote } from './health-denial-note';
+import { HealthMetricCard } from './health-metric-card';
+import { WeightCard } from './weight-card';
 
-export function MetricCards({
-  overview: { latestWeight, summary },
-}: {
-  overview: TodayOverview;
-}): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatWeight, weightUnit } = useFormatters();
-  const { formatRelativeTime } = useRelativeDates();
+function SyncStatus(): ReactElement | null {
+  const { status, syncText } = useHealthConnection();
+  if (status === 'failed') return <HealthStatusCard status={status} />;
+  if (syncText === null) return null;
   return (
-    <Touchable
-      accessibilityHint={t('home.weight.add')}
-      onPress={() => navigation.navigate('AddEntry', { kind: 'weight' })}
-    >
-      <Card>
-        <CardHeader title={t('common.metrics.weight')} iconStyle={METRIC_STYLES.weight} />
-        {latestWeight ? (
-          <Column gap="xs" align="flex-start">
-            <ValueText value={formatWeight(latestWeight.weightKg)} unit={weightUnit} />
-            <Text variant="label" color="textSecondary">
-              {formatRelativeTime(latestWeight)}
-            </Text>
-            {isTargetWeightReached(latestWeight.weightKg, summary.goals) && (
-              <Badge label={t('home.weight.targetReached')} tone="secondary" />
-            )}
-          </Column>
-        ) : (
-          <Column gap="xs">
-            <Text variant="title" color="textSecondary">
-              {t('home.weight.none')}
-            </Text>
-            <Text variant="label" weight="semibold" color="primary">
-              {t('home.weight.add')}
-            </Text>
-          </Column>
-        )}
-      </Card>
-    </Touchable>
+    <Text variant="caption" color="textSecondary" align="center">
+      {syncText}
+    </Text>
+  );
+}
+
+export function MetricCards({ overview }: { overview: TodayOverview }): ReactElement {
+  const { summary } = overview;
+  return (
+    <>
+      <EqualColumns>
+        <HealthMetricCard metric="steps" summary={summary} />
+        <HealthMetricCard metric="sleep" summary={summary} />
+      </EqualColumns>
+      <EqualColumns>
+        <HealthMetricCard metric="water" summary={summary} />
+        <WeightCard overview={overview} />
+      </EqualColumns>
+      <HealthDenialNote metrics={['weight', 'bodyFat']} />
+      <SyncStatus />
+    </>
   );
 }

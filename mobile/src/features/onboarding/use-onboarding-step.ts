@@ -3,7 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 /** The routes that follow Welcome, in order. */
-export const STEP_NAMES = ['ProfileStep', 'GoalStep', 'MealTimesStep'];
+export const STEP_NAMES = ['ProfileStep', 'HealthStep', 'GoalStep', 'MealTimesStep'];
 
 interface OnboardingStepState {
   /** 0 on Welcome. */

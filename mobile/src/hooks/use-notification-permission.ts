@@ -1,0 +1,33 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { publishDailyState } from '../actions/publish-daily-state';
+import type { NotificationPermission } from '../services/notification-scheduler';
+import { useShowToast } from '../ui/toast';
+import { useForegroundQuery } from './use-foreground-query';
+import { useAppDependencies, useServices } from './use-services';
+
+const QUERY_KEY = ['notificationPermission'];
+
+export function useNotificationPermission(): NotificationPermission | undefined {
+  return useForegroundQuery(QUERY_KEY, useServices().notificationScheduler.getPermission);
+}
+
+/** Returns a function that shows the system's dialogs and schedules what they allow. It never rejects. */
+export function useRequestNotificationPermission(): () => Promise<void> {
+  const { t } = useTranslation();
+  const dependencies = useAppDependencies();
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+
+  return async () => {
+    try {
+      await dependencies.notificationScheduler.setChannelName(t('reminders.title'));
+      await dependencies.notificationScheduler.requestPermission();
+    } catch (error) {
+      dependencies.crashReporter.reportError(error);
+      showToast({ message: t('reminders.requestFailed'), isError: true });
+    }
+    await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
+    await publishDailyState(dependencies);
+  };
+}
