@@ -1,0 +1,44 @@
+import { listExerciseEntries } from '../database/exercise-entries';
+import { listMealEntries } from '../database/meal-entries';
+import { getSettings } from '../database/settings';
+import { listStoredWeights } from '../database/weight-entries';
+import { parseImportFileInBatches, type ImportAnswers, type ImportQuestion } from '../domain/csv-import';
+import { countEntries, findDateRange, type ImportedEntries } from '../domain/csv/imported-entries';
+import type { TableFailure } from '../domain/csv/read-table';
+import { removeDuplicates } from '../domain/csv/remove-duplicates';
+import type { SkippedRow } from '../domain/csv/skipped-row';
+import type { AppDependencies } from '../services/services';
+import { runBatchedTask, type ProgressListener } from './run-batched-task';
+
+export interface ImportPreview {
+  status: 'ready';
+  /** The file's entries that are not stored yet. */
+  newEntries: ImportedEntries;
+  duplicateCount: number;
+  skippedRows: SkippedRow[];
+}
+
+/** Works out what importing `text` would add. It changes nothing. */
+export async function previewImport(
+  { database, clock }: Pick<AppDependencies, 'database' | 'clock'>,
+  text: string,
+  answers: ImportAnswers,
+  onProgress?: ProgressListener,
+): Promise<ImportPreview | ImportQuestion | TableFailure> {
+  const options = { ...answers, now: clock.getNow(), mealTimes: getSettings(database).mealTimes };
+  const result = await runBatchedTask(parseImportFileInBatches(text, options), onProgress);
+  if (result.status !== 'parsed') return result;
+
+  const dateRange = findDateRange(result);
+  const newEntries = removeDuplicates(result, {
+    meals: dateRange ? listMealEntries(database, dateRange) : [],
+    exercises: dateRange ? listExerciseEntries(database, dateRange) : [],
+    weights: dateRange ? listStoredWeights(database, dateRange) : [],
+  });
+  return {
+    status: 'ready',
+    newEntries,
+    duplicateCount: countEntries(result) - countEntries(newEntries),
+    skippedRows: result.skippedRows,
+  };
+}
