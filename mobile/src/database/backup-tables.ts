@@ -25,7 +25,7 @@ export const BACKUP_TABLES = {
 };
 
 /** Not backed up. They describe this phone's copy of the records, so they are emptied with it. */
-export const DEVICE_STATE_TABLES = [schema.healthSyncStates];
+export const DEVICE_STATE_TABLES = [schema.healthSyncStates, schema.estimateDrafts];
 
 /** Not backed up and never emptied: the server decides the plan. */
 export const SERVER_CACHE_TABLES = [schema.accountCache];

@@ -35,6 +35,7 @@ type ImportResult = ImportRows & ({ status: 'parsed' } | ImportQuestion | TableF
 
 export function* parseImportFileInBatches(text: string, options: ImportOptions): BatchedTask<ImportResult> {
   const noRows: ImportRows = { meals: [], exercises: [], weights: [], skippedRows: [] };
+  yield 0;
   const table = readTable(text);
   if (table.status === 'failed') return { ...noRows, ...table };
   yield 0;

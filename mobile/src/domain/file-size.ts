@@ -1,1 +1,2 @@
-export const BYTES_PER_MB = 1024 * 1024;
+export const BYTES_PER_KB = 1000;
+export const BYTES_PER_MB = 1_000_000;

@@ -26,8 +26,13 @@ export function DatabaseGate({ children }: PropsWithChildren): ReactElement | nu
     if (result) device.hideSplashScreen();
   }, [result, device]);
 
+  async function reopenDatabase(): Promise<boolean> {
+    const { data } = await refetch();
+    return data?.status === 'opened';
+  }
+
   if (!result) return null;
-  if (result.status === 'failed') return <RecoveryScreen reason={result.reason} onReopen={() => refetch()} />;
+  if (result.status === 'failed') return <RecoveryScreen reason={result.reason} onReopen={reopenDatabase} />;
   return (
     <DatabaseContext value={result.database}>
       <StoredSettingsProvider>

@@ -3,25 +3,44 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/confirm-sheet';
 import { MessageScreen } from '../../components/message-screen';
+import { useReportFailure } from '../../hooks/use-report-failure';
 import { useServices } from '../../hooks/use-services';
 import type { DatabaseFailure } from '../../services/database-file';
 import { Button, TextButton } from '../../ui/button';
 import { CenteredState } from '../../ui/state-card';
+import { useShowToast } from '../../ui/toast';
+import { RecoveryRestoreScreen } from './recovery-restore-screen';
 
 interface RecoveryScreenProps {
   reason: DatabaseFailure;
-  /** Opens the database again. The app starts if that succeeds. */
-  onReopen: () => void;
+  /** Opens the database again. If that succeeds, it resolves to true and the app starts. */
+  onReopen: () => Promise<boolean>;
 }
 
 /** Shown instead of the navigator when the database cannot be opened. */
 export function RecoveryScreen({ reason, onReopen }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
   const { databaseFile } = useServices();
+  const reportFailure = useReportFailure();
+  const showToast = useShowToast();
+  const [isRestoreOpen, setIsRestoreOpen] = useState(false);
   const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
   // These two failures say nothing against the file, and a new one would fail in the same way.
-  const canReset = reason !== 'keyUnavailable' && reason !== 'encryptionUnavailable';
+  const canReplaceFile = reason !== 'keyUnavailable' && reason !== 'encryptionUnavailable';
 
+  async function retryOpening(): Promise<void> {
+    const isOpened = await onReopen();
+    showToast(isOpened ? null : { message: t('recovery.retryFailed'), isError: true });
+  }
+
+  function resetDatabase(): void {
+    databaseFile
+      .deleteDatabase()
+      .then(retryOpening, (error) => reportFailure(error, t('recovery.resetFailed')));
+  }
+
+  if (isRestoreOpen)
+    return <RecoveryRestoreScreen onRestored={onReopen} onClose={() => setIsRestoreOpen(false)} />;
   return (
     <MessageScreen>
       <CenteredState
@@ -30,9 +49,20 @@ export function RecoveryScreen({ reason, onReopen }: RecoveryScreenProps): React
         title={t('recovery.title')}
         message={t(`recovery.reasons.${reason}`)}
       >
-        <Button label={t('common.tryAgain')} onPress={onReopen} />
-        {canReset && (
-          <TextButton label={t('recovery.reset')} color="danger" onPress={() => setIsResetSheetOpen(true)} />
+        <Button label={t('common.tryAgain')} onPress={retryOpening} />
+        {canReplaceFile && (
+          <>
+            <Button
+              label={t('backup.restore.title')}
+              tone="secondary"
+              onPress={() => setIsRestoreOpen(true)}
+            />
+            <TextButton
+              label={t('recovery.reset')}
+              color="danger"
+              onPress={() => setIsResetSheetOpen(true)}
+            />
+          </>
         )}
       </CenteredState>
       {isResetSheetOpen && (
@@ -40,7 +70,7 @@ export function RecoveryScreen({ reason, onReopen }: RecoveryScreenProps): React
           title={t('recovery.resetTitle')}
           message={t('recovery.resetMessage')}
           confirmLabel={t('recovery.resetConfirm')}
-          onConfirm={() => databaseFile.deleteDatabase().finally(onReopen)}
+          onConfirm={resetDatabase}
           onClose={() => setIsResetSheetOpen(false)}
         />
       )}

@@ -12,6 +12,12 @@ export const recovery = {
     migrationFailed:
       'Your records couldn’t be updated for this version of the app. Free up some storage or update the app, then try again. Nothing has been changed.',
   },
+  retryFailed: 'Your records still couldn’t be opened.',
+  restoreWarning:
+    'The records that couldn’t be opened will be deleted for good and replaced by the backup’s.',
+  restoreFailed:
+    'Couldn’t restore. Your backup file is unchanged. Check your phone’s free storage and try again.',
+  resetFailed: 'Couldn’t delete the records. Restart the phone and try again.',
   reset: 'Start again',
   resetTitle: 'Delete these records and start again?',
   resetMessage: 'The records on this phone will be deleted for good. Backup files aren’t affected.',

@@ -1,3 +1,95 @@
 import type { importExport as english } from '../en/import-export';
 
-export const importExport: typeof english = {};
+export const importExport: typeof english = {
+  kinds: { meals: '食事', exercises: '運動', weights: '体重', dailyTotals: '日別の合計' },
+  shareFailed: 'ファイルを共有できませんでした。空き容量を確認して、もう一度お試しください。',
+  export: {
+    section: 'CSVでエクスポート',
+    entryCount_one: '{{formattedCount}}件',
+    entryCount_other: '{{formattedCount}}件',
+    dayCount_one: '{{formattedCount}}日分',
+    dayCount_other: '{{formattedCount}}日分',
+    empty: 'まだ記録がありません',
+    note: 'Excel、Numbers、Googleスプレッドシートで開けます。ファイルは暗号化されません。機種変更にはバックアップをご利用ください。',
+  },
+  import: {
+    section: 'インポート',
+    title: 'CSVから取り込む',
+    rowSubtitle: 'ほかのアプリ、体組成計、表計算ソフトから',
+    heading: 'これまでの記録を引き継ぐ',
+    message: 'CSVファイルから食事・運動・体重を追加します。取り込む前に内容を確認できます。',
+    sourcesTitle: '対応しているアプリ',
+    exampleTitle: '自作の表も使えます',
+    exampleHeadings: { date: '日付', name: '食品名', kcal: 'カロリー' },
+    exampleNames: { first: '牛丼', second: 'バナナ' },
+    exampleNote:
+      '「日付」と、「カロリー」または「体重」の列が必要です。時刻、食事区分、たんぱく質、脂質、炭水化物、食塩相当量、運動名、運動時間、体脂肪率も読み込みます。',
+    chooseFile: 'CSVファイルを選択',
+    chooseAnotherFile: '別のファイルを選択',
+    checkingRows: '内容を確認しています…',
+    failures: {
+      unreadable: {
+        title: 'ファイルを読み込めませんでした',
+        message: '「CSV UTF-8」形式で端末に保存してから、もう一度選択してください。',
+      },
+      tooLarge: {
+        title: 'ファイルが大きすぎます',
+        message: '上限は{{size}} MBです。ファイルを分けて取り込んでください。',
+      },
+      tooManyRows: {
+        title: '行数が多すぎます',
+        message: '上限は{{rowCount}}行です。ファイルを分けて取り込んでください。',
+      },
+      noHeader: {
+        title: '取り込める列がありません',
+        message:
+          '日付と、カロリーまたは体重の見出しが必要です。ZIPは展開し、表は「CSV UTF-8」形式で保存してください。',
+      },
+      noRows: { title: '記録がありません', message: '見出しの下にデータがありません。' },
+      unbalancedQuotes: {
+        title: '引用符が正しく閉じられていません',
+        message: '{{rowNumber}}行目の「"」を確認して、もう一度選択してください。',
+      },
+    },
+    weightUnitQuestion: {
+      title: '体重の単位はどちらですか？',
+      message: 'ファイルの体重（例：{{sample}}）に単位がありません。',
+    },
+    dateOrderQuestion: {
+      title: '「{{sample}}」はどの日付ですか？',
+      message: 'ファイルの日付には複数の読み方があります。',
+    },
+    dateOrders: { monthFirst: '月・日・年の順', dayFirst: '日・月・年の順', yearFirst: '年・月・日の順' },
+    entryUnit_one: '件の新しい記録',
+    entryUnit_other: '件の新しい記録',
+    dateRange: '{{start}}〜{{end}}',
+    weightRange: '体重の範囲 {{min}}〜{{max}} {{unit}}',
+    duplicates_one: '登録済みの{{formattedCount}}件は追加しません。',
+    duplicates_other: '登録済みの{{formattedCount}}件は追加しません。',
+    nothingNewTitle: '新しく取り込む記録はありません',
+    allSkipped: 'すべての行をスキップしました。理由は以下のとおりです。',
+    skippedTitle_one: 'スキップする行（{{formattedCount}}行）',
+    skippedTitle_other: 'スキップする行（{{formattedCount}}行）',
+    rowNumber: '{{rowNumber}}行目',
+    skipReasons: {
+      missingDate: '日付がありません',
+      invalidDate: '日付を読み取れません',
+      invalidTime: '時刻を読み取れません',
+      futureDate: '未来の日時です',
+      missingKcal: 'カロリーがありません',
+      missingDuration: '運動時間がありません',
+      missingValue: 'カロリーも体重もありません',
+      invalidNumber: '数値か単位を読み取れません',
+      outOfRange: '入力できる範囲外です',
+      invalidEncoding: '文字化け（CSV UTF-8で保存してください）',
+      extraCells: '見出しより列が多い行です',
+      deleted: '削除済みの記録です',
+      total: '合計の行です',
+    },
+    submit_one: '{{formattedCount}}件を取り込む',
+    submit_other: '{{formattedCount}}件を取り込む',
+    importing: '取り込んでいます…',
+    imported_one: '{{formattedCount}}件を取り込みました',
+    imported_other: '{{formattedCount}}件を取り込みました',
+  },
+};
