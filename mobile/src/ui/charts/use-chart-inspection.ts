@@ -52,17 +52,28 @@ export function useChartInspection(positions: readonly number[]): InspectionStat
     setSelection({ index: clamp(startIndex + offset, 0, positions.length - 1), phase: 'released' });
   }
 
-  const callbacks = { runOnJS: true, onActivate: selectNearest, onDeactivate: releaseSelection };
-  const gesture = useCompetingGestures(
-    usePanGesture({
-      ...callbacks,
-      activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-      failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-      onUpdate: selectNearest,
-    }),
-    usePanGesture({ ...callbacks, activateAfterLongPress: LONG_PRESS_DURATION_MS, onUpdate: selectNearest }),
-    useTapGesture({ ...callbacks, maxDistance: DRAG_THRESHOLD }),
-  );
+  // The Worklets Babel plugin rejects spread syntax in a gesture's configuration.
+  const dragGesture = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    failOffsetY: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    onUpdate: selectNearest,
+    onDeactivate: releaseSelection,
+  });
+  const longPressGesture = usePanGesture({
+    disableReanimated: true,
+    activateAfterLongPress: LONG_PRESS_DURATION_MS,
+    onActivate: selectNearest,
+    onUpdate: selectNearest,
+    onDeactivate: releaseSelection,
+  });
+  const tapGesture = useTapGesture({
+    disableReanimated: true,
+    maxDistance: DRAG_THRESHOLD,
+    onActivate: selectNearest,
+    onDeactivate: releaseSelection,
+  });
+  const gesture = useCompetingGestures(dragGesture, longPressGesture, tapGesture);
 
   return { gesture, selectedIndex: selection?.index ?? null, isVisible, moveSelection };
 }
