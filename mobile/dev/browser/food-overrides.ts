@@ -1,6 +1,7 @@
 import type { FoodServices } from '../../src/services/food-services';
+import { createDrawnBarcodeScanner } from './drawn-barcode-scanner';
 import type { OverrideContext } from './override-context';
 
-export function createFoodOverrides(context: OverrideContext): Partial<FoodServices> {
-  return {};
+export function createFoodOverrides({ fakes }: OverrideContext): Partial<FoodServices> {
+  return { barcodeScanner: createDrawnBarcodeScanner(fakes.barcodeScanner) };
 }

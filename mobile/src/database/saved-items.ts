@@ -9,6 +9,10 @@ export function listSavedMeals(database: Database): SavedMeal[] {
   return database.select().from(savedMeals).orderBy(desc(savedMeals.isFavorite), savedMeals.name).all();
 }
 
+export function findSavedMealByBarcode(database: Database, barcode: string): SavedMeal | null {
+  return database.select().from(savedMeals).where(eq(savedMeals.barcode, barcode)).get() ?? null;
+}
+
 export function listSavedExercises(database: Database): SavedExercise[] {
   return database
     .select()

@@ -1,8 +1,11 @@
 import { count, desc, max } from 'drizzle-orm';
-import type { Exercise, Food } from '../domain/entries';
-import { getTrailingRange, type LocalDate } from '../domain/local-date';
+import type { Exercise, MealEntry } from '../domain/entries';
+import { getTrailingRange, type DateRange, type LocalDate } from '../domain/local-date';
+import type { MealSlot } from '../domain/meal-slots';
+import type { SourcedFood } from '../domain/portions';
 import { rankSuggestions, type RecentUse, type Suggestion } from '../domain/suggestions';
 import { matchDateRange, type Database } from './database';
+import { listMealEntries } from './meal-entries';
 import { listSavedExercises, listSavedMeals } from './saved-items';
 import { exerciseEntries, mealEntries } from './schema';
 
@@ -27,8 +30,16 @@ function listRecentUses<Table extends NamedEntryTable>(
     .all();
 }
 
-export function listFoodSuggestions(database: Database, today: LocalDate): Suggestion<Food>[] {
-  return rankSuggestions<Food>(listSavedMeals(database), listRecentUses(database, mealEntries, today), today);
+export function listSlotEntries(database: Database, slot: MealSlot, dateRange: DateRange): MealEntry[] {
+  return listMealEntries(database, dateRange).filter((entry) => entry.slot === slot);
+}
+
+export function listFoodSuggestions(database: Database, today: LocalDate): Suggestion<SourcedFood>[] {
+  return rankSuggestions<SourcedFood>(
+    listSavedMeals(database).map((meal) => ({ ...meal, source: 'saved' })),
+    listRecentUses(database, mealEntries, today),
+    today,
+  );
 }
 
 export function listExerciseSuggestions(database: Database, today: LocalDate): Suggestion<Exercise>[] {

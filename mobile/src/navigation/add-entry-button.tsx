@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { LocalDate } from '../domain/local-date';
 import { Icon } from '../ui/icon';
+import { usePlatformControls } from '../ui/platform-controls';
 import { useColors } from '../ui/theme-context';
 import { Touchable } from '../ui/touchable';
 
@@ -13,10 +14,20 @@ export function AddEntryButton({ localDate }: { localDate: LocalDate | undefined
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
+  const { playHaptic } = usePlatformControls();
+
+  function openCaloriesOnly(): void {
+    playHaptic('selection');
+    navigation.navigate('CaloriesOnly', { localDate });
+  }
+
   return (
     <Touchable
       aria-label={t('entry.addTitle')}
       onPress={() => navigation.navigate('AddEntry', { localDate })}
+      onLongPress={openCaloriesOnly}
+      accessibilityActions={[{ name: 'caloriesOnly', label: t('food.caloriesOnly.title') }]}
+      onAccessibilityAction={openCaloriesOnly}
       style={[styles.button, { backgroundColor: colors.primary }]}
     >
       <Icon icon={Plus} color="onPrimary" size={26} />

@@ -40,27 +40,29 @@ export function readFood(values: FoodFormValues, originalFood?: Food): Food {
   };
 }
 
-interface FoodFieldsProps {
-  namePlaceholder?: string;
-  autoFocusField?: 'foodName' | 'mealKcal';
+export function NutrientFields(): ReactElement {
+  const { getNumberSpec } = useFieldSpecs();
+  return (
+    <FormRow<FoodFormValues>
+      fields={{
+        proteinG: getNumberSpec('proteinG'),
+        fatG: getNumberSpec('fatG'),
+        carbG: getNumberSpec('carbG'),
+        saltG: getNumberSpec('saltG'),
+      }}
+    />
+  );
 }
 
-export function FoodFields({ namePlaceholder, autoFocusField }: FoodFieldsProps): ReactElement {
+export function FoodFields({ autoFocusField }: { autoFocusField?: 'foodName' | 'mealKcal' }): ReactElement {
   const { getNameSpec, getNumberSpec } = useFieldSpecs();
   return (
     <Column gap="sm">
       <FormRow<FoodFormValues>
-        fields={{ foodName: getNameSpec(namePlaceholder), mealKcal: getNumberSpec('mealKcal') }}
+        fields={{ foodName: getNameSpec(), mealKcal: getNumberSpec('mealKcal') }}
         autoFocusField={autoFocusField}
       />
-      <FormRow<FoodFormValues>
-        fields={{
-          proteinG: getNumberSpec('proteinG'),
-          fatG: getNumberSpec('fatG'),
-          carbG: getNumberSpec('carbG'),
-          saltG: getNumberSpec('saltG'),
-        }}
-      />
+      <NutrientFields />
     </Column>
   );
 }

@@ -115,6 +115,7 @@ it('fills the form from a suggestion', async () => {
   await pressButton('Add entry');
 
   await pressButton(/^Toast/);
+  await pressButton('Edit values');
 
   expect(screen.getByLabelText('Calories')).toHaveDisplayValue('180');
 });

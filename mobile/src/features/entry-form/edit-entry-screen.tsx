@@ -1,4 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,9 @@ import { ExerciseFields } from '../../components/forms/exercise-fields';
 import { FoodFields } from '../../components/forms/food-fields';
 import { useFormScreen } from '../../components/forms/use-form-screen';
 import { SheetScreen } from '../../components/stack-screen';
+import { useLogAgain } from '../../components/use-log-again';
 import type { Entry } from '../../domain/entries';
+import { useDoubleTapGuard } from '../../hooks/use-double-tap-guard';
 import { useEntryWrites } from '../../hooks/use-entry-writes';
 import { useSettings } from '../../hooks/use-settings';
 import { Button, TextButton } from '../../ui/button';
@@ -27,6 +30,8 @@ export function EditEntryScreen({ route }: StaticScreenProps<{ entry: Entry }>):
   const { submitForm, closeScreen, discardSheet } = useFormScreen(form, (values) =>
     replaceEntry(entry, readEditedEntry(values, entry, weightUnit)),
   );
+  const { logEntryAgain, slotSheet } = useLogAgain(closeScreen);
+  const logAgainOnce = useDoubleTapGuard(() => logEntryAgain(entry));
 
   return (
     <FormProvider {...form}>
@@ -42,6 +47,16 @@ export function EditEntryScreen({ route }: StaticScreenProps<{ entry: Entry }>):
         {entry.kind === 'exercise' && <ExerciseFields />}
         {entry.kind === 'exercise' && <UntrackedSwitch />}
         {entry.kind === 'weight' && <WeightFields />}
+        {entry.kind !== 'weight' && (
+          <Button
+            icon={Repeat}
+            label={t('entry.logAgain')}
+            tone="secondary"
+            isCompact
+            isDisabled={form.formState.isDirty}
+            onPress={logAgainOnce}
+          />
+        )}
         <TextButton label={t('common.delete')} color="danger" onPress={() => setIsDeleteSheetOpen(true)} />
         {isDeleteSheetOpen && (
           <DeleteEntrySheet
@@ -50,6 +65,7 @@ export function EditEntryScreen({ route }: StaticScreenProps<{ entry: Entry }>):
             onDeleted={closeScreen}
           />
         )}
+        {slotSheet}
         {discardSheet}
       </SheetScreen>
     </FormProvider>

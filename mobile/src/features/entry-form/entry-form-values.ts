@@ -14,17 +14,25 @@ import type { Entry, EntryKind, Exercise, ExerciseEntry, Food, MealEntry } from 
 import { pickEntryTime, type EntryTime } from '../../domain/entry-time';
 import { LIMITS } from '../../domain/limits';
 import type { MealSlot } from '../../domain/meal-slots';
+import type { SourcedFood } from '../../domain/portions';
 import type { WeightUnit } from '../../domain/units';
 
 /** A food that fills the form, and where it came from. */
 export type MealDraft = Food & Pick<MealEntry, 'source' | 'aiComment'>;
 export type ExerciseDraft = Exercise & Pick<ExerciseEntry, 'source'>;
 
+/** A food of the meal that is being built, with the household portion that gave its amount. */
+export type PendingFood = SourcedFood & { portionLabel: string | null };
+
 /** The fields of all three segments, so that switching between them keeps what was typed. */
 export interface EntryFormValues extends FoodFormValues, ExerciseFormValues {
   time: EntryTime;
   slot: MealSlot;
   mealDraft: MealDraft | null;
+  /** Saved together with the rest of the form. */
+  pendingFoods: PendingFood[];
+  /** The mass that a typed product label describes. */
+  labelAmountG: string;
   exerciseDraft: ExerciseDraft | null;
   isUntracked: boolean;
   weight: string;
@@ -38,6 +46,8 @@ export function buildEmptyFormValues(time: EntryTime, slot: MealSlot): EntryForm
     time,
     slot,
     mealDraft: null,
+    pendingFoods: [],
+    labelAmountG: '',
     exerciseDraft: null,
     isUntracked: false,
     weight: '',

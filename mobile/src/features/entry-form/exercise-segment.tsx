@@ -4,7 +4,7 @@ import { ExerciseFields } from '../../components/forms/exercise-fields';
 import { useItemDescriptions } from '../../components/use-item-descriptions';
 import { listExerciseSuggestions } from '../../database/suggestions';
 import { pickExercise, type Entry, type Exercise } from '../../domain/entries';
-import type { Suggestion } from '../../domain/suggestions';
+import { filterSuggestions, type Suggestion } from '../../domain/suggestions';
 import { useLocalQuery } from '../../hooks/use-local-query';
 import { useToday } from '../../hooks/use-now';
 import { useServices } from '../../hooks/use-services';
@@ -12,6 +12,7 @@ import type { EntryFormValues, ExerciseDraft } from './entry-form-values';
 import { ExerciseEstimate } from './exercise-estimate';
 import { fillExerciseFields } from './fill-form';
 import { SuggestionList } from './suggestion-list';
+import { SuggestionRow } from './suggestion-row';
 import { UntrackedSwitch } from './untracked-switch';
 
 function buildExerciseDraft({ item, isSaved }: Suggestion<Exercise>): ExerciseDraft {
@@ -35,19 +36,22 @@ export function ExerciseSegment({ onQuickAdd }: { onQuickAdd: (entries: Entry[])
     ]);
   }
 
+  const rows = filterSuggestions(suggestions, query).map((suggestion) => (
+    <SuggestionRow
+      key={suggestion.key}
+      name={suggestion.item.name}
+      description={describeExercise(suggestion.item)}
+      marker={suggestion.isFavorite ? 'favorite' : undefined}
+      onSelect={() => fillExerciseFields(form, buildExerciseDraft(suggestion))}
+      onLog={() => logSuggestion(suggestion)}
+    />
+  ));
   return (
     <>
       <ExerciseFields />
       <ExerciseEstimate />
       <UntrackedSwitch />
-      <SuggestionList
-        kind="exercise"
-        suggestions={suggestions}
-        query={query}
-        describeItem={describeExercise}
-        onSelect={(suggestion) => fillExerciseFields(form, buildExerciseDraft(suggestion))}
-        onLog={logSuggestion}
-      />
+      <SuggestionList kind="exercise" rows={rows} isFiltered={query !== ''} />
     </>
   );
 }

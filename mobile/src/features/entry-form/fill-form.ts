@@ -12,6 +12,13 @@ export function fillMealFields(form: EntryForm, mealDraft: MealDraft): void {
   form.reset((values) => ({ ...values, ...buildFoodFormValues(mealDraft), mealDraft }), FILL_OPTIONS);
 }
 
+export function clearMealFields(form: EntryForm): void {
+  form.reset(
+    (values) => ({ ...values, ...buildFoodFormValues(), labelAmountG: '', mealDraft: null }),
+    FILL_OPTIONS,
+  );
+}
+
 export function fillExerciseFields(form: EntryForm, exerciseDraft: ExerciseDraft): void {
   form.reset(
     (values) => ({ ...values, ...buildExerciseFormValues(exerciseDraft), exerciseDraft }),

@@ -1,51 +1,75 @@
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FoodFields } from '../../components/forms/food-fields';
-import { useItemDescriptions } from '../../components/use-item-descriptions';
-import { listFoodSuggestions } from '../../database/suggestions';
-import { pickFood, type Entry, type Food } from '../../domain/entries';
-import type { Suggestion } from '../../domain/suggestions';
-import { useLocalQuery } from '../../hooks/use-local-query';
-import { useToday } from '../../hooks/use-now';
+import { NutrientFields } from '../../components/forms/food-fields';
+import { FormRow } from '../../components/forms/form-row';
+import { useFieldSpecs, type FieldSpec } from '../../components/forms/use-field-specs';
+import type { Entry } from '../../domain/entries';
+import { buildMealEntries } from '../../domain/meal-repeats';
+import type { SourcedFood } from '../../domain/portions';
 import { useServices } from '../../hooks/use-services';
-import type { EntryFormValues, MealDraft } from './entry-form-values';
-import { fillMealFields } from './fill-form';
+import { IconButton } from '../../ui/icon-button';
+import { Column } from '../../ui/layout';
+import { Footnote } from '../../ui/list';
+import type { EntryFormValues } from './entry-form-values';
 import { MealEstimateButtons } from './meal-estimate-buttons';
-import { SuggestionList } from './suggestion-list';
+import { MealSummaryCard } from './portion/meal-summary-card';
+import { FoodSearchResults } from './search/food-search-results';
+import { QuickFoodList } from './search/quick-food-list';
+import { useFoodSuggestions } from './search/use-food-suggestions';
+import type { MealSteps } from './use-meal-steps';
 
-function buildMealDraft({ item, isSaved }: Suggestion<Food>): MealDraft {
-  return { ...pickFood(item), source: isSaved ? 'saved' : 'manual', aiComment: null };
+interface MealSegmentProps {
+  mealSteps: MealSteps;
+  onQuickAdd: (entries: Entry[]) => void;
 }
 
-export function MealSegment({ onQuickAdd }: { onQuickAdd: (entries: Entry[]) => void }): ReactElement {
+export function MealSegment({ mealSteps, onQuickAdd }: MealSegmentProps): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
-  const today = useToday();
-  const form = useFormContext<EntryFormValues>();
-  const query = useWatch({ control: form.control, name: 'foodName' });
-  const { describeFood } = useItemDescriptions();
-  const suggestions = useLocalQuery(['foodSuggestions', today], (database) =>
-    listFoodSuggestions(database, today),
-  );
+  const { getNameSpec, getNumberSpec } = useFieldSpecs();
+  const { control, getValues } = useFormContext<EntryFormValues>();
+  const hasName = useWatch({ control, name: 'foodName', compute: (foodName) => foodName.trim() !== '' });
+  const hasPendingFoods = useWatch({ control, name: 'pendingFoods' }).length > 0;
+  const { isSearching, setIsSearching } = mealSteps;
+  const hasSearchText = isSearching && hasName;
 
-  function logSuggestion(suggestion: Suggestion<Food>): void {
-    const { time, slot } = form.getValues();
-    onQuickAdd([{ kind: 'meal', id: device.generateId(), ...time, slot, ...buildMealDraft(suggestion) }]);
-  }
+  const listProps = {
+    suggestions: useFoodSuggestions(),
+    onSelect: mealSteps.openPortionEditor,
+    onLog: (foods: SourcedFood[]) => onQuickAdd(buildMealEntries(foods, getValues(), device.generateId)),
+  };
+  const nameSpec: FieldSpec = {
+    ...getNameSpec(t('fields.foodPlaceholder')),
+    enterKeyHint: 'search',
+    // With calories already typed, the user is naming a meal instead of looking for one.
+    onFocus: () => setIsSearching(getValues('mealKcal') === ''),
+  };
+  const kcalSpec: FieldSpec = { ...getNumberSpec('mealKcal'), onFocus: () => setIsSearching(false) };
 
   return (
     <>
-      <FoodFields namePlaceholder={t('fields.foodPlaceholder')} />
-      <MealEstimateButtons />
-      <SuggestionList
-        kind="meal"
-        suggestions={suggestions}
-        query={query}
-        describeItem={describeFood}
-        onSelect={(suggestion) => fillMealFields(form, buildMealDraft(suggestion))}
-        onLog={logSuggestion}
-      />
+      <Column gap="sm">
+        <FormRow<EntryFormValues>
+          fields={{ foodName: nameSpec, mealKcal: kcalSpec }}
+          autoFocusField={isSearching ? 'foodName' : undefined}
+        />
+        {!isSearching && <NutrientFields />}
+      </Column>
+      {isSearching && <FoodSearchResults {...listProps} />}
+      <MealEstimateButtons>
+        <IconButton
+          icon={ScanBarcode}
+          label={t('food.barcode.title')}
+          tone="secondary"
+          shape="tile"
+          onPress={mealSteps.openScanner}
+        />
+      </MealEstimateButtons>
+      {hasPendingFoods && <MealSummaryCard />}
+      {!hasSearchText && <QuickFoodList {...listProps} />}
+      {!hasName && <Footnote>{t('food.caloriesOnly.tip')}</Footnote>}
     </>
   );
 }

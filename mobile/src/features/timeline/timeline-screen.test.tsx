@@ -4,7 +4,9 @@ import type { SeedRecords } from '../../../dev/seeds/seed-records';
 import { addMeal } from '../../../test/entry-actions';
 import { renderApp } from '../../../test/render-app';
 import { performAccessibilityAction, pressButton, selectOption, setSwitch } from '../../../test/user-actions';
+import { listEntries } from '../../database/entries';
 import { excludedDays, mealEntries } from '../../database/schema';
+import { getSingleDayRange } from '../../domain/local-date';
 
 const TRACKED_RUN = {
   exercises: [buildExerciseEntry({ name: 'Running' })],
@@ -56,4 +58,47 @@ it('excludes the day through its switch', async () => {
   await setSwitch('Leave out of averages', true);
 
   expect(database.select().from(excludedDays).all()).toEqual([{ localDate: '2027-01-14' }]);
+});
+
+describe('logging again', () => {
+  const YESTERDAY = {
+    meals: ['Soba', 'Salad'].map((name) => buildMealEntry({ localDate: '2027-01-13', name })),
+    exercises: [buildExerciseEntry({ localDate: '2027-01-13', time: '08:00' })],
+  };
+
+  async function openYesterday() {
+    const { database } = await openTimeline(YESTERDAY);
+    await selectOption(/January 13/);
+    return () => listEntries(database, getSingleDayRange('2027-01-14'));
+  }
+
+  it('copies a whole meal to the chosen slot of today', async () => {
+    const listTodaysEntries = await openYesterday();
+
+    await pressButton('Log Lunch again');
+    await pressButton('Add to dinner');
+
+    expect(listTodaysEntries()).toMatchObject([
+      { name: 'Soba', slot: 'dinner' },
+      { name: 'Salad', slot: 'dinner' },
+    ]);
+  });
+
+  it('copies one food from its edit screen', async () => {
+    const listTodaysEntries = await openYesterday();
+    await pressButton(/^Salad/);
+
+    await pressButton('Log again today');
+    await pressButton('Add a snack');
+
+    expect(listTodaysEntries()).toMatchObject([{ name: 'Salad', slot: 'snack' }]);
+  });
+
+  it('copies an exercise with a swipe', async () => {
+    const listTodaysEntries = await openYesterday();
+
+    await performAccessibilityAction(/^Running/, 'logAgain');
+
+    expect(listTodaysEntries()).toMatchObject([{ name: 'Running', kcal: 400 }]);
+  });
 });

@@ -12,6 +12,7 @@ export const entry = {
   untrackedHint: 'Adds it on top of your health data',
   quickAdd: 'Quick add',
   logNow: 'Log {{name}}',
+  logAgain: 'Log again today',
   noSuggestions: {
     meal: 'Foods you log or save appear here, ready to add in one tap.',
     exercise: 'Exercise you log or save appears here, ready to add in one tap.',

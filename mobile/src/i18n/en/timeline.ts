@@ -18,6 +18,7 @@ export const timeline = {
   inHealthTotal: 'In Health total',
   bodyFat: '{{percent}}% fat',
   editHint: 'Opens the entry for editing',
+  logMealAgain: 'Log {{slot}} again',
   empty: {
     title: 'Nothing logged',
     today: 'Meals, exercise and weight appear here in the order of your day.',

@@ -14,6 +14,7 @@ export const entry: typeof english = {
   untrackedHint: 'ヘルスケアデータの消費に上乗せします',
   quickAdd: 'クイック追加',
   logNow: '{{name}}を記録',
+  logAgain: '今日の記録にコピー',
   noSuggestions: {
     meal: '記録・保存した食品がここに並び、ワンタップで追加できます。',
     exercise: '記録・保存した運動がここに並び、ワンタップで追加できます。',

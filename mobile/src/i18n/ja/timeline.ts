@@ -20,6 +20,7 @@ export const timeline: typeof english = {
   inHealthTotal: 'ヘルスケアの合計に含む',
   bodyFat: '体脂肪率 {{percent}}%',
   editHint: '記録を編集します',
+  logMealAgain: 'この{{slot}}を今日の記録にコピー',
   empty: {
     title: '記録はありません',
     today: '食事・運動・体重が、時間の順にここに並びます。',

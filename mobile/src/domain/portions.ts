@@ -1,0 +1,76 @@
+import { pickFood, type Food, type MealEntry } from './entries';
+import type { Portion } from './food-catalog-format';
+import type { FoodDataSource } from './food-data-sources';
+import { LIMITS, MAX_NAME_LENGTH, truncateName, type NumberLimit } from './limits';
+import { MACRONUTRIENTS, scaleNutrition, type Nutrition } from './nutrition';
+
+/** Food composition tables and most labels give their values for this mass. */
+export const REFERENCE_AMOUNT_G = 100;
+
+export const AMOUNT_LIMITS = {
+  grams: { min: 0.1, max: 5000, fractionDigits: 1 },
+  servings: { min: 0.1, max: 20, fractionDigits: 2 },
+} satisfies Record<string, NumberLimit>;
+
+export type AmountUnit = keyof typeof AMOUNT_LIMITS;
+
+/** A food with the source that its entry gets. */
+export type SourcedFood = Food & Pick<MealEntry, 'source'>;
+
+/** A food whose amount is still to be chosen. */
+export interface PortionedFood {
+  /** The nutrition of `food.amountG` grams, or of one serving if that is null. */
+  food: SourcedFood;
+  /** In the unit that `getAmountUnit` returns. */
+  defaultAmount: number;
+  portions: Portion[];
+  /** Null for the user's own food. */
+  dataSource: FoodDataSource | null;
+  /** The code of a looked-up product, which a favorite made from it keeps. */
+  barcode: string | null;
+}
+
+export function pickSourcedFood(food: SourcedFood): SourcedFood {
+  return { ...pickFood(food), source: food.source };
+}
+
+export function getAmountUnit({ amountG }: Food): AmountUnit {
+  return amountG ? 'grams' : 'servings';
+}
+
+/** Describes a saved item or an earlier entry. */
+export function buildOwnPortionedFood(food: SourcedFood): PortionedFood {
+  return {
+    food: pickSourcedFood(food),
+    defaultAmount: food.amountG || 1,
+    portions: [],
+    dataSource: null,
+    barcode: null,
+  };
+}
+
+function appendMultiplier(name: string, servingCount: number): string {
+  const suffix = servingCount === 1 ? '' : ` ×${servingCount}`;
+  return [...name].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+}
+
+/** Scales `food` to `amount` grams or servings. Without a mass, only the name can record the amount. */
+export function scaleFood(food: SourcedFood, amount: number): SourcedFood {
+  return food.amountG
+    ? {
+        ...food,
+        ...scaleNutrition(food, amount / food.amountG),
+        name: truncateName(food.name),
+        amountG: amount,
+      }
+    : { ...food, ...scaleNutrition(food, amount), name: appendMultiplier(food.name, amount) };
+}
+
+/** Returns true if the meal form would accept these values. */
+export function isWithinMealLimits(nutrition: Nutrition): boolean {
+  return (
+    nutrition.kcal <= LIMITS.mealKcal.max &&
+    (nutrition.saltG ?? 0) <= LIMITS.saltG.max &&
+    MACRONUTRIENTS.every((nutrient) => (nutrition[`${nutrient}G`] ?? 0) <= LIMITS.macronutrientG.max)
+  );
+}

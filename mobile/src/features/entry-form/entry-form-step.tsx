@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { SheetScreen } from '../../components/stack-screen';
+import type { Entry, EntryKind } from '../../domain/entries';
+import { Button, TextButton } from '../../ui/button';
+import { Column } from '../../ui/layout';
+import { SegmentedControl } from '../../ui/segmented-control';
+import type { EntryFormValues } from './entry-form-values';
+import { ExerciseSegment } from './exercise-segment';
+import { MealSegment } from './meal-segment';
+import { RecentWeightCard } from './recent-weight-card';
+import { SaveAsItemButton } from './save-as-item-button';
+import { TimeAndSlotChips } from './time-and-slot-chips';
+import type { EntrySaving } from './use-entry-saving';
+import type { MealSteps } from './use-meal-steps';
+import { WeightFields } from './weight-fields';
+
+const ENTRY_KINDS: EntryKind[] = ['meal', 'exercise', 'weight'];
+
+interface EntryFormStepProps {
+  kind: EntryKind;
+  /** Whether the slot follows the time until the user chooses a slot. */
+  isSlotLinked: boolean;
+  saving: EntrySaving;
+  mealSteps: MealSteps;
+  onChangeKind: (kind: EntryKind) => void;
+}
+
+export function EntryFormStep({
+  kind,
+  isSlotLinked,
+  saving,
+  mealSteps,
+  onChangeKind,
+}: EntryFormStepProps): ReactElement {
+  const { t } = useTranslation();
+  const slot = useWatch<EntryFormValues, 'slot'>({ name: 'slot' });
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const { isSearching, setIsSearching } = mealSteps;
+  // A search has no calories to save yet, so its results get the space above the keyboard.
+  const isFooterHidden = isSearching && isKeyboardVisible;
+
+  function stopSearch(): void {
+    Keyboard.dismiss();
+    setIsSearching(false);
+  }
+
+  function quickAddEntries(entries: Entry[]): void {
+    stopSearch();
+    void saving.quickAddEntries(entries);
+  }
+
+  return (
+    <SheetScreen
+      title={isSearching ? t(`food.search.titles.${slot}`) : t('entry.addTitle')}
+      actions={
+        isSearching ? (
+          <TextButton label={t('common.cancel')} onPress={stopSearch} />
+        ) : (
+          kind !== 'weight' && <SaveAsItemButton kind={kind} />
+        )
+      }
+      footer={!isFooterHidden && <Button {...saving.primaryAction} />}
+    >
+      {/* Hidden instead of unmounted, because the form validates only mounted fields. */}
+      <Column gap="md" style={isSearching && styles.hidden}>
+        <SegmentedControl
+          label={t('entry.kind')}
+          options={ENTRY_KINDS.map((value) => ({ value, label: t(`common.entryKinds.${value}`) }))}
+          value={kind}
+          onChange={onChangeKind}
+        />
+        <TimeAndSlotChips hasSlot={kind === 'meal'} isLinkedInitially={isSlotLinked} />
+      </Column>
+      {kind === 'meal' && <MealSegment mealSteps={mealSteps} onQuickAdd={quickAddEntries} />}
+      {kind === 'exercise' && <ExerciseSegment onQuickAdd={quickAddEntries} />}
+      {kind === 'weight' && <WeightFields />}
+      {kind === 'weight' && <RecentWeightCard />}
+    </SheetScreen>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

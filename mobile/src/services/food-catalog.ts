@@ -1,0 +1,5 @@
+import type { FoodCatalogData } from '../domain/food-catalog-format';
+
+export interface FoodCatalog {
+  loadCatalog: () => Promise<FoodCatalogData>;
+}
