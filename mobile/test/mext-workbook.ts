@@ -1,4 +1,4 @@
-import writeExcelFile from 'write-excel-file/node';
+import writeExcelFile, { type SheetData } from 'write-excel-file/universal';
 
 type Value = string | number;
 
@@ -11,6 +11,11 @@ interface MextRow {
 
 const IDENTIFIERS = ['ENERC', 'ENERC_KCAL', 'PROTCAA', 'PROT-', 'FAT-', 'CHOCDF-', 'NACL_EQ'];
 
+export async function buildWorkbook(rows: SheetData) {
+  const blob = await writeExcelFile(rows).toBlob();
+  return Buffer.from(await blob.arrayBuffer());
+}
+
 /** Builds a workbook in the ministry's layout with one invented food. */
 export function buildMextWorkbook({
   id = '99001',
@@ -18,9 +23,9 @@ export function buildMextWorkbook({
   kcal = 120,
   proteinG = 4.5,
 }: MextRow = {}) {
-  return writeExcelFile([
+  return buildWorkbook([
     ['食品群', '食品番号', '索引番号', '食品名'],
     [null, null, null, '成分識別子', ...IDENTIFIERS],
     [id.slice(0, 2), id, '0001', name, 502, kcal, 4.1, proteinG, '1.0', 22.3, 0.4],
-  ]).toBuffer();
+  ]);
 }

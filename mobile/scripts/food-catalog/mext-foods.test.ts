@@ -1,5 +1,4 @@
-import writeExcelFile from 'write-excel-file/node';
-import { buildMextWorkbook } from '../../test/mext-workbook';
+import { buildMextWorkbook, buildWorkbook } from '../../test/mext-workbook';
 import { readMextFoods } from './mext-foods';
 
 async function readFood(row?: Parameters<typeof buildMextWorkbook>[0]) {
@@ -34,7 +33,7 @@ it('rejects an unknown notation', async () => {
 });
 
 it('rejects a workbook with another layout', async () => {
-  const workbook = await writeExcelFile([['Name', 'Calories']]).toBuffer();
+  const workbook = await buildWorkbook([['Name', 'Calories']]);
 
   await expect(readMextFoods(workbook)).rejects.toThrow('has no 成分識別子 row');
 });
