@@ -49,6 +49,7 @@ export function MealSlotChart({ summary, metric }: MealSlotChartProps): ReactEle
       bars={slotTotals.map(({ [metric]: value }) =>
         value === null ? { segments: [], isMissing: true } : { segments: [{ value, color }] },
       )}
+      missingLabel={t('trends.chart.noValue')}
       describeBar={(index) => tooltips[index]}
     />
   );

@@ -3,6 +3,7 @@ import type { PeriodData } from '../../domain/chart-buckets';
 import { buildSeries, GOAL_SELECTORS, type ChartMetric, type SeriesItem } from '../../domain/chart-series';
 import { usePeriodLabels } from '../../hooks/use-period-labels';
 import type { BaseChartProps, LegendItem, TooltipContent } from '../../ui/charts/chart-types';
+import { useChartSummary } from './use-chart-summary';
 import { useGoalLine } from './use-goal-line';
 import { useMetricFormat } from './use-metric-format';
 import { usePeriodAxis } from './use-period-axis';
@@ -30,18 +31,7 @@ export function useSeriesChart(data: PeriodData, metric: ChartMetric): SeriesCha
   );
 
   const values = series.flatMap(({ statistics }) => (statistics ? [statistics.average] : []));
-  const content =
-    values.length === 0
-      ? t('trends.noData')
-      : t('trends.chart.range', {
-          lowest: formatValue(Math.min(...values)),
-          highest: formatValue(Math.max(...values)),
-        });
-  const summary = t('trends.chart.summary', {
-    title: t(`common.metrics.${metric}`),
-    period: formatPeriod(data.period),
-    content,
-  });
+  const summary = useChartSummary(metric, formatPeriod(data.period), values);
 
   function buildTooltip(
     { bucket, statistics, goal: itemGoal }: SeriesItem,

@@ -1,5 +1,114 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AdBanner } from '../../components/ad-banner';
+import { PeriodPager, TodayChip } from '../../components/period-pager';
+import { TabScreen } from '../../components/tab-screen';
+import type { CardConfig } from '../../domain/card-configs';
+import { buildPeriodData } from '../../domain/chart-buckets';
+import type { PeriodSize } from '../../domain/period';
+import { useDailySummaries } from '../../hooks/use-daily-summaries';
+import { usePeriodSelection } from '../../hooks/use-period-selection';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { IconButton } from '../../ui/icon-button';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { CenteredState } from '../../ui/state-card';
+import { SPACING } from '../../ui/theme';
+import { TrendCard } from './trend-card';
+import { useCardConfigs } from './use-card-configs';
 
-export function TrendsScreen(): ReactElement | null {
-  return null;
+const PERIOD_SIZES: PeriodSize[] = ['day', 'week', 'month', 'quarter', 'year'];
+
+function getCardId({ cardId }: CardConfig): string {
+  return cardId;
 }
+
+function AllCardsHiddenState(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <CenteredState
+        icon={EyeOff}
+        color="primary"
+        title={t('trends.allHidden.title')}
+        message={t('trends.allHidden.message')}
+      >
+        <Button
+          label={t('trends.allHidden.action')}
+          tone="secondary"
+          isCompact
+          onPress={() => navigation.navigate('EditCards')}
+        />
+      </CenteredState>
+    </Card>
+  );
+}
+
+export function TrendsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { period, selectSize, selectPeriod } = usePeriodSelection<PeriodSize>('week');
+  const summaries = useDailySummaries(period);
+  const data = useMemo(() => buildPeriodData(period, summaries), [period, summaries]);
+  const visibleConfigs = useCardConfigs().filter(({ isVisible }) => isVisible);
+  const sizeOptions = PERIOD_SIZES.map((value) => ({
+    value,
+    label: t(`trends.period.shortSizes.${value}`),
+    accessibilityLabel: t(`trends.period.sizes.${value}`),
+  }));
+
+  return (
+    <TabScreen
+      title={t('common.tabs.trends')}
+      isScrollable={false}
+      actions={
+        <>
+          <TodayChip period={period} onChange={selectPeriod} />
+          <IconButton
+            icon={SlidersHorizontal}
+            label={t('trends.editCards.title')}
+            onPress={() => navigation.navigate('EditCards')}
+          />
+        </>
+      }
+    >
+      <View style={styles.controls}>
+        <SegmentedControl
+          label={t('trends.period.label')}
+          options={sizeOptions}
+          value={period.size}
+          onChange={selectSize}
+        />
+        <PeriodPager period={period} onChange={selectPeriod} />
+      </View>
+      <FlashList
+        // A new order starts at the top; the list would otherwise stay on the card that was first.
+        key={visibleConfigs.map(getCardId).join()}
+        data={visibleConfigs}
+        keyExtractor={getCardId}
+        // One type for each card keeps the list from reusing a card's state for another card.
+        getItemType={getCardId}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <TrendCard config={item} data={data} />
+          </View>
+        )}
+        ListEmptyComponent={AllCardsHiddenState}
+        contentContainerStyle={styles.list}
+      />
+      <AdBanner />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACING.lg },
+  list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  item: { paddingBottom: SPACING.md },
+});

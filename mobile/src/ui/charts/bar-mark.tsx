@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { Rect } from 'react-native-svg';
 import { ANIMATION_DURATION_MS } from '../theme';
@@ -11,7 +11,14 @@ const TIMING = { duration: ANIMATION_DURATION_MS };
 const MAX_CORNER_RADIUS = 6;
 
 /** One segment of a bar. It moves to a new position and height on the UI thread. */
-export function BarMark({ x, y, width, height, color, isPartial }: BarRect): ReactElement {
+export const BarMark = memo(function BarMark({
+  x,
+  y,
+  width,
+  height,
+  color,
+  isPartial,
+}: BarRect): ReactElement {
   const animatedY = useDerivedValue(() => withTiming(y, TIMING));
   const animatedHeight = useDerivedValue(() => withTiming(height, TIMING));
   const animatedProps = useAnimatedProps(() => ({ y: animatedY.get(), height: animatedHeight.get() }));
@@ -25,4 +32,4 @@ export function BarMark({ x, y, width, height, color, isPartial }: BarRect): Rea
       animatedProps={animatedProps}
     />
   );
-}
+});

@@ -39,7 +39,7 @@ export function ChartTooltip({
           </Text>
         </View>
         {details.map((detail) => (
-          <Text key={detail} variant="caption" weight="regular" {...textProps}>
+          <Text key={detail} variant="caption" weight="regular" numberOfLines={1} {...textProps}>
             {detail}
           </Text>
         ))}

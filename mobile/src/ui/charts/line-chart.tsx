@@ -30,6 +30,15 @@ interface LineChartProps extends BaseChartProps {
   extraValues?: readonly number[];
 }
 
+/** Puts a dot on each point and emphasizes the last. */
+export function markReadings(points: readonly ChartPoint[]): LineMarker[] {
+  return points.map(({ x, value }, index) => ({
+    x,
+    value,
+    variant: index === points.length - 1 ? 'emphasized' : 'dot',
+  }));
+}
+
 export function LineChart(props: LineChartProps): ReactElement {
   const {
     points,
