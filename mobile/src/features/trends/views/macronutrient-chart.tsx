@@ -97,16 +97,14 @@ export function MacronutrientChart({
         formatValue: formatPercent,
       }}
       legend={[
-        ...goalPercents
-          .slice(-1)
-          .map(
-            (percents) =>
-              ({
-                label: t('trends.macronutrients.goal', { value: formatPercents(percents) }),
-                color: 'text',
-                mark: 'dashed',
-              }) as const,
-          ),
+        ...goalPercents.slice(-1).map(
+          (percents) =>
+            ({
+              label: t('trends.macronutrients.goal', { value: formatPercents(percents) }),
+              color: 'text',
+              mark: 'dashed',
+            }) as const,
+        ),
         ...overlay.legend,
       ]}
       bars={bars.map(buildBar)}

@@ -1,0 +1,24 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { renderApp } from '../render-app';
+import { performAccessibilityAction, pressButton, setSwitch } from '../user-actions';
+
+function listCardTitles() {
+  return screen
+    .getAllByRole('heading', { name: /^(Balance|Weight|Sleep|Water)$/ })
+    .map(({ props }) => props.children);
+}
+
+it('keeps Water hidden and Weight at the top after a relaunch', async () => {
+  const { relaunchApp } = await renderApp();
+  await pressButton('Trends');
+  await waitFor(() => expect(listCardTitles()).toEqual(['Balance', 'Weight', 'Sleep', 'Water']));
+
+  await pressButton('Edit cards');
+  await setSwitch('Water', false);
+  await performAccessibilityAction('Reorder Weight', 'moveToTop');
+  await pressButton('Done');
+  await relaunchApp();
+  await pressButton('Trends');
+
+  await waitFor(() => expect(listCardTitles()).toEqual(['Weight', 'Balance', 'Sleep']));
+});
