@@ -40,13 +40,14 @@ function RankedDayCard({
   const isSharedImage = useIsSharedImage();
   const differenceKcal = calculateGoalDifferenceKcal(day);
   const direction = differenceKcal > 0 ? 'above' : 'below';
+  const weekday = t('reports.ranking.weekday', { name: formatDate(day.localDate, 'shortWeekday') });
   const card = (
     <Card style={styles.card}>
       <CardHeader title={t(`reports.ranking.${rank}`)} iconStyle={RANK_STYLES[rank]} />
       <KcalText kcal={day.balanceKcal} isSigned variant="value" />
       <Explanation>
         {t(`reports.ranking.${rank === 'best' ? 'closest' : direction}`, {
-          date: formatDate(day.localDate, period.size === 'week' ? 'shortWeekday' : 'monthDay'),
+          date: period.size === 'week' ? weekday : formatDate(day.localDate, 'monthDay'),
           kcal: formatNumber(Math.abs(differenceKcal)),
         })}
       </Explanation>

@@ -28,12 +28,13 @@ export const reports = {
   ranking: {
     best: 'Best day',
     worst: 'Furthest off',
-    closest: '{{date}}, closest to goal',
-    above: '{{date}}, {{kcal}} above goal',
-    below: '{{date}}, {{kcal}} below goal',
+    weekday: '{{name}}',
+    closest: '{{date}}: closest to goal',
+    above: '{{date}}: {{kcal}} above goal',
+    below: '{{date}}: {{kcal}} below goal',
     hint: 'Opens this day in Timeline',
   },
-  meals: { title: 'Meals', separator: ', ', none: 'Nothing logged' },
+  meals: { title: 'Meals', separator: ' · ', none: 'Nothing logged' },
   openTimeline: 'Open in Timeline',
   totals: {
     title: 'Totals and goals',
@@ -65,8 +66,8 @@ export const reports = {
     context: 'vs the 4-week average',
     average: '4-week average',
     weeksBefore: '−{{weeks}} wk',
-    caption: 'Daily averages, from the 4 weeks before to this report.',
-    sameWeekdaysCaption: 'Daily averages, from the same weekdays of the 4 weeks before to this report.',
+    caption: 'Daily averages: the 4 weeks before → this report.',
+    sameWeekdaysCaption: 'Daily averages: the same weekdays of the 4 weeks before → this week.',
   },
   empty: {
     message: 'Log a meal and your report appears here, with your balance, goals and nutrients.',

@@ -30,6 +30,7 @@ export const reports: typeof english = {
   ranking: {
     best: 'ベストの日',
     worst: '差が最大の日',
+    weekday: '{{name}}曜',
     closest: '{{date}}・目標に最も近い',
     above: '{{date}}・目標より+{{kcal}}',
     below: '{{date}}・目標より−{{kcal}}',
