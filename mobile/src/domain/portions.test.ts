@@ -32,6 +32,12 @@ it('keeps an unknown nutrient unknown', () => {
   expect(scaleFood(SOUP, 2).fatG).toBeNull();
 });
 
+it('keeps the preparation at the end of a long name', () => {
+  const name = `Beef, ${'lean, '.repeat(12)}cooked`;
+
+  expect(scaleFood({ ...SOUP, amountG: 100, name }, 100).name).toMatch(/^Beef, .*….*cooked$/);
+});
+
 it.each([null, 100])('keeps the name within 60 characters when amountG is %s', (amountG) => {
   expect(scaleFood({ ...SOUP, amountG, name: 'a'.repeat(90) }, 2).name).toHaveLength(60);
 });

@@ -1,7 +1,7 @@
 import { pickFood, type Food, type MealEntry } from './entries';
 import type { Portion } from './food-catalog-format';
 import type { FoodDataSource } from './food-data-sources';
-import { LIMITS, MAX_NAME_LENGTH, truncateName, type NumberLimit } from './limits';
+import { LIMITS, MAX_NAME_LENGTH, type NumberLimit } from './limits';
 import { MACRONUTRIENTS, scaleNutrition, type Nutrition } from './nutrition';
 
 /** Food composition tables and most labels give their values for this mass. */
@@ -49,6 +49,14 @@ export function buildOwnPortionedFood(food: SourcedFood): PortionedFood {
   };
 }
 
+/** Omits the middle of a long name, because a USDA description ends with how the food is prepared. */
+function shortenName(name: string): string {
+  const characters = [...name];
+  if (characters.length <= MAX_NAME_LENGTH) return name;
+  const halfLength = MAX_NAME_LENGTH / 2;
+  return [...characters.slice(0, halfLength), '…', ...characters.slice(1 - halfLength)].join('');
+}
+
 function appendMultiplier(name: string, servingCount: number): string {
   const suffix = servingCount === 1 ? '' : ` ×${servingCount}`;
   return [...name].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
@@ -60,7 +68,7 @@ export function scaleFood(food: SourcedFood, amount: number): SourcedFood {
     ? {
         ...food,
         ...scaleNutrition(food, amount / food.amountG),
-        name: truncateName(food.name),
+        name: shortenName(food.name),
         amountG: amount,
       }
     : { ...food, ...scaleNutrition(food, amount), name: appendMultiplier(food.name, amount) };

@@ -5,7 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SheetScreen } from '../../components/stack-screen';
 import type { Entry, EntryKind } from '../../domain/entries';
-import { Button, TextButton } from '../../ui/button';
+import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import type { EntryFormValues } from './entry-form-values';
@@ -53,17 +53,25 @@ export function EntryFormStep({
     void saving.quickAddEntries(entries);
   }
 
+  /** Ends the search first, so that an error in a field that it hides can be seen. */
+  function runPrimaryAction(): void {
+    setIsSearching(false);
+    saving.primaryAction.onPress();
+  }
+
+  const formHeader = {
+    title: t('entry.addTitle'),
+    actions: kind !== 'weight' && <SaveAsItemButton kind={kind} />,
+  };
+  const searchHeader = {
+    title: t(`food.search.titles.${slot}`),
+    leadingButton: 'back',
+    onLeadingPress: stopSearch,
+  } as const;
   return (
     <SheetScreen
-      title={isSearching ? t(`food.search.titles.${slot}`) : t('entry.addTitle')}
-      actions={
-        isSearching ? (
-          <TextButton label={t('common.cancel')} onPress={stopSearch} />
-        ) : (
-          kind !== 'weight' && <SaveAsItemButton kind={kind} />
-        )
-      }
-      footer={!isFooterHidden && <Button {...saving.primaryAction} />}
+      {...(isSearching ? searchHeader : formHeader)}
+      footer={!isFooterHidden && <Button label={saving.primaryAction.label} onPress={runPrimaryAction} />}
     >
       {/* Hidden instead of unmounted, because the form validates only mounted fields. */}
       <Column gap="md" style={isSearching && styles.hidden}>

@@ -45,7 +45,7 @@ export const food: typeof english = {
   barcode: {
     title: 'バーコードを読み取る',
     hint: 'バーコードを枠内に合わせてください',
-    privacy: 'Open Food Factsに送信するのはバーコードの番号だけです。',
+    privacy: 'Open Food Factsには番号だけを送信します。',
     torchOn: 'ライトをつける',
     torchOff: 'ライトを消す',
     typeCode: '番号を入力',
@@ -120,7 +120,7 @@ export const food: typeof english = {
       message: '文部科学省「日本食品標準成分表（八訂）増補2023年」から引用し、食品名を短く加工しています。',
     },
     usda: {
-      title: '米国農務省（USDA）食品成分データベース',
+      title: '米国農務省（USDA）の成分表',
       message:
         '米国農務省農業研究局「National Nutrient Database for Standard Reference, Release 28」を使用しています。食塩相当量はナトリウムから換算しています。',
     },

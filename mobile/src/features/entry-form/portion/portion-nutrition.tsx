@@ -1,52 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NutrientValue } from '../../../components/nutrient-value';
 import { MACRONUTRIENTS, type Nutrition } from '../../../domain/nutrition';
 import { useFormatters } from '../../../hooks/use-formatters';
-import { Dot } from '../../../ui/icon';
-import { Column, Row } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
-import type { ColorName } from '../../../ui/theme';
-import { useIsLargeText } from '../../../ui/use-is-large-text';
-import { ValueText } from '../../../ui/value-text';
-
-interface NutritionColumnProps {
-  label: string;
-  color: ColorName;
-  value: number | null;
-  unit?: string;
-}
-
-function NutritionColumn({ label, color, value, unit }: NutritionColumnProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  return (
-    <Column accessible style={{ flexGrow: 1, flexBasis: useIsLargeText() ? '40%' : 'auto' }}>
-      <Row gap="xs">
-        <Dot color={color} />
-        <Text variant="caption" color="textSecondary">
-          {label}
-        </Text>
-      </Row>
-      <ValueText value={value === null ? t('common.noValue') : formatNumber(value)} unit={unit} />
-    </Column>
-  );
-}
+import { Row } from '../../../ui/layout';
 
 export function PortionNutrition({ nutrition }: { nutrition: Nutrition | null }): ReactElement {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+
+  function formatValue(key: keyof Nutrition): string {
+    const value = nutrition?.[key] ?? null;
+    return value === null ? t('common.noValue') : formatNumber(value);
+  }
+
   return (
     <Row gap="xs" align="flex-start" canWrap>
-      <NutritionColumn
-        label={t('fields.numbers.mealKcal.label')}
-        color="intake"
-        value={nutrition?.kcal ?? null}
-      />
+      <NutrientValue label={t('fields.numbers.mealKcal.label')} color="intake" value={formatValue('kcal')} />
       {MACRONUTRIENTS.map((nutrient) => (
-        <NutritionColumn
+        <NutrientValue
           key={nutrient}
           label={t(`common.metrics.${nutrient}`)}
           color={nutrient}
-          value={nutrition?.[`${nutrient}G`] ?? null}
+          value={formatValue(`${nutrient}G`)}
           unit={t('common.units.g')}
         />
       ))}

@@ -53,10 +53,10 @@ export function PortionStep({
   });
   const { control, handleSubmit, setFocus } = amountForm;
   const amount = parseLimitedNumber(useWatch({ control, name: 'amount' }), AMOUNT_LIMITS[unit]);
-  const food = amount === null ? null : buildPendingFood(portionedFood, amount);
+  const scaledFood = amount === null ? null : buildPendingFood(portionedFood, amount);
+  const food = scaledFood && isWithinMealLimits(scaledFood) ? scaledFood : null;
   // A favorite remembers the chosen grams. A number of servings applies to this entry only.
-  const favoriteFood =
-    food && unit === 'grams' && isWithinMealLimits(food) ? food : scaleFood(referenceFood, defaultAmount);
+  const favoriteFood = food && unit === 'grams' ? food : scaleFood(referenceFood, defaultAmount);
 
   // Unlike autoFocus, focus() selects the text on iOS, so that typing replaces the default amount.
   useEffect(() => {

@@ -174,6 +174,7 @@ describe('after Add another', () => {
   it('asks before closing', async () => {
     await openAddEntry();
     await addPendingRice();
+    await pressButton('Back');
 
     await pressButton('Close');
 
