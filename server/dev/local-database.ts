@@ -28,10 +28,8 @@ export async function executeStatement(
   }
 }
 
-export async function createDatabase(databaseName: string, templateName = 'template1'): Promise<string> {
-  await executeStatement(
-    `CREATE DATABASE ${escapeIdentifier(databaseName)} TEMPLATE ${escapeIdentifier(templateName)}`,
-  );
+export async function createDatabase(databaseName: string): Promise<string> {
+  await executeStatement(`CREATE DATABASE ${escapeIdentifier(databaseName)}`);
   return buildDatabaseUrl(databaseName);
 }
 

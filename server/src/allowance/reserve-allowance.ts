@@ -18,8 +18,14 @@ export type ReservationRefusal = 'exhausted' | 'inProgress' | 'repeatLimitReache
 type ReservationResult =
   { status: 'granted'; canSearchWeb: boolean } | { status: 'refused'; reason: ReservationRefusal };
 
-// FOR UPDATE queues the concurrent requests of one account, and each reads the counters that the
-// previous one wrote. No row results if nothing is left to spend or if the key already exists.
+interface ReserveRow {
+  isReserved: boolean;
+  isExhausted: boolean;
+  canSearchWeb: boolean;
+}
+
+// The row lock queues the concurrent requests of one account, and each reads the counters that the
+// previous one wrote.
 const RESERVE_SQL = `
   WITH account AS (
     SELECT id, resets_at,
@@ -29,42 +35,55 @@ const RESERVE_SQL = `
         WHEN spent_points < purchased_points THEN 'points'
       END AS source
     FROM accounts WHERE id = $1
-    FOR UPDATE
+    FOR NO KEY UPDATE
   ), reservation AS (
     INSERT INTO reservations (idempotency_key, account_id, source, resets_at, can_search_web, created_at)
     SELECT $2, id, source, resets_at, can_search_web, $5 FROM account WHERE source IS NOT NULL
     ON CONFLICT (idempotency_key) DO NOTHING
     RETURNING source, can_search_web
+  ), debit AS (
+    UPDATE accounts SET
+      used_count = used_count + (source = 'allowance')::int,
+      spent_points = spent_points + (source = 'points')::int,
+      web_search_count = web_search_count + can_search_web::int
+    FROM reservation WHERE accounts.id = $1
   )
-  UPDATE accounts SET
-    used_count = used_count + (source = 'allowance')::int,
-    spent_points = spent_points + (source = 'points')::int,
-    web_search_count = web_search_count + can_search_web::int
-  FROM reservation WHERE accounts.id = $1
-  RETURNING can_search_web AS "canSearchWeb"`;
+  SELECT
+    EXISTS (SELECT FROM reservation) AS "isReserved",
+    source IS NULL AS "isExhausted",
+    can_search_web AS "canSearchWeb"
+  FROM account`;
 
-/** Grants a free repeat if `idempotencyKey` was charged before, and otherwise explains the refusal. */
-async function reserveRepeat(database: Database, idempotencyKey: string): Promise<ReservationResult> {
-  const [existing] = await database
+/** Returns the reservation of `idempotencyKey`, if any, and counts a repeat if it is already charged. */
+async function recordRepeat(
+  database: Database,
+  idempotencyKey: string,
+): Promise<typeof reservations.$inferSelect | undefined> {
+  const [reservation] = await database
     .update(reservations)
     .set({ repeatCount: sql`${reservations.repeatCount} + (${reservations.status} = 'charged')::int` })
     .where(eq(reservations.idempotencyKey, idempotencyKey))
-    .returning({ status: reservations.status, repeatCount: reservations.repeatCount });
-  if (!existing) return { status: 'refused', reason: 'exhausted' };
-  if (existing.status === 'reserved') return { status: 'refused', reason: 'inProgress' };
-  if (existing.repeatCount > MAX_REPEAT_COUNT) return { status: 'refused', reason: 'repeatLimitReached' };
-  return { status: 'granted', canSearchWeb: false };
+    .returning();
+  return reservation;
 }
 
-/** Atomically debits one request from the daily allowance, or else one point. */
+/** Atomically debits one request from the daily allowance, or else one point. A repeat debits nothing. */
 export async function reserveAllowance(
   database: Database,
   { accountId, idempotencyKey, allowance, webSearchLimit, now }: ReservationRequest,
 ): Promise<ReservationResult> {
-  const { rows } = await database.$client.query<{ canSearchWeb: boolean }>({
+  const { rows } = await database.$client.query<ReserveRow>({
     name: 'reserve_allowance',
     text: RESERVE_SQL,
     values: [accountId, idempotencyKey, allowance, webSearchLimit, now],
   });
-  return rows[0] ? { status: 'granted', ...rows[0] } : reserveRepeat(database, idempotencyKey);
+  const [row] = rows;
+  if (row?.isReserved) return { status: 'granted', canSearchWeb: row.canSearchWeb };
+
+  const earlierReservation = await recordRepeat(database, idempotencyKey);
+  if (!earlierReservation && row?.isExhausted) return { status: 'refused', reason: 'exhausted' };
+  if (earlierReservation?.status !== 'charged') return { status: 'refused', reason: 'inProgress' };
+  if (earlierReservation.repeatCount > MAX_REPEAT_COUNT)
+    return { status: 'refused', reason: 'repeatLimitReached' };
+  return { status: 'granted', canSearchWeb: false };
 }

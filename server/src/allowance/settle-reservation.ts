@@ -27,9 +27,15 @@ export async function chargeReservation(database: Database, idempotencyKey: stri
 
 /** Undoes the debit unless it was charged. Allowance of an earlier day is not credited to the current one. */
 export async function releaseReservation(database: Database, idempotencyKey: string): Promise<void> {
+  // Locking the account first, as reserveAllowance does, prevents a deadlock with a retry of this request.
   await database.execute(sql`
-    WITH released AS (
-      DELETE FROM reservations WHERE idempotency_key = ${idempotencyKey} AND status = 'reserved'
+    WITH account AS (
+      SELECT id FROM accounts
+      WHERE id = (SELECT account_id FROM reservations WHERE idempotency_key = ${idempotencyKey})
+      FOR NO KEY UPDATE
+    ), released AS (
+      DELETE FROM reservations USING account
+      WHERE idempotency_key = ${idempotencyKey} AND status = 'reserved'
       RETURNING account_id, source, resets_at
     )
     UPDATE accounts SET

@@ -16,7 +16,11 @@ interface LinkRequest {
 
 /** Moves everything that the source account bought or spent, so that neither side loses points. */
 async function mergeAccounts(transaction: Transaction, sourceId: string, targetId: string): Promise<void> {
-  const [source] = await transaction.select().from(accounts).where(eq(accounts.id, sourceId)).for('update');
+  const [source] = await transaction
+    .select()
+    .from(accounts)
+    .where(eq(accounts.id, sourceId))
+    .for('no key update');
   const newOwner = { accountId: targetId };
   await transaction.update(installations).set(newOwner).where(eq(installations.accountId, sourceId));
   await transaction.update(purchases).set(newOwner).where(eq(purchases.accountId, sourceId));

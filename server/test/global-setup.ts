@@ -1,0 +1,7 @@
+import { executeStatement } from '../dev/local-database';
+
+export async function setup(): Promise<void> {
+  await executeStatement('SELECT 1').catch((error: unknown) => {
+    throw new Error('The server tests need PostgreSQL. Start it, or set DATABASE_URL.', { cause: error });
+  });
+}
