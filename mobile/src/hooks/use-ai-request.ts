@@ -17,6 +17,10 @@ export type AiRequestState =
   | { status: 'limitReached'; availableCount: number }
   | { status: 'failed'; failure: AiFailure; retryRequest: () => void };
 
+interface AiResponse {
+  usage: Usage;
+}
+
 interface AiTask<Response> {
   /** The default is a new ID. A retry repeats it, so the server charges once. */
   requestId?: string;
@@ -29,7 +33,7 @@ interface AiTask<Response> {
 export interface AiRequestControls {
   state: AiRequestState;
   /** Sends nothing while offline, past the limit, without consent or during another request. */
-  startRequest: <Response extends { usage: Usage }>(task: AiTask<Response>) => void;
+  startRequest: <Response extends AiResponse>(task: AiTask<Response>) => void;
   cancelRequest: () => void;
   /** Cancels without a message, and clears any failure. */
   resetRequest: () => void;
@@ -37,7 +41,7 @@ export interface AiRequestControls {
 
 const IDLE_STATE: AiRequestState = { status: 'idle' };
 
-function findUsage(result: ServerResult<{ usage: Usage }>): Usage | undefined {
+function findUsage(result: ServerResult<AiResponse>): Usage | undefined {
   if (result.status === 'succeeded') return result.value.usage;
   return result.reason === 'rejected' ? result.error?.usage : undefined;
 }
@@ -57,55 +61,61 @@ export function useAiRequest(): AiRequestControls {
     return countAvailableRequests(calculateAllowance(getCachedAccount(database), clock.getNow()));
   }
 
-  function startRequest<Response extends { usage: Usage }>(task: AiTask<Response>): void {
+  async function runTask<Response extends AiResponse>(
+    { prepareRequest, sendRequest, onSuccess }: AiTask<Response>,
+    requestId: string,
+    signal: AbortSignal,
+  ): Promise<AiFailure | 'limitReached' | null> {
+    if (readAvailableCount() === 0) return 'limitReached';
+    if (!(await requestConsent()) || signal.aborted) return null;
+    setState({ status: 'pending' });
+    if (prepareRequest && !(await prepareRequest())) return null;
+
+    const result = await sendRequest({ requestId, language }, signal);
+    const usage = findUsage(result);
+    if (usage) await runWrite(() => updateCachedAccount(database, { usage }));
+    if (result.status === 'failed') return classifyAiFailure(result);
+    if (!signal.aborted) await onSuccess(result.value);
+    return null;
+  }
+
+  function startRequest<Response extends AiResponse>(task: AiTask<Response>): void {
     if (activeController.current !== null || !network.isOnline()) return;
-    const { requestId = device.generateId(), prepareRequest, sendRequest, onSuccess } = task;
-    const retryRequest = (): void => startRequest({ requestId, sendRequest, onSuccess });
+    const { requestId = device.generateId(), sendRequest, onSuccess } = task;
     const controller = new AbortController();
     activeController.current = controller;
 
-    async function runTask(): Promise<AiRequestState> {
-      if (readAvailableCount() === 0) return { status: 'limitReached', availableCount: 0 };
-      if (!(await requestConsent())) return IDLE_STATE;
-      setState({ status: 'pending' });
-      if (prepareRequest && !(await prepareRequest())) return IDLE_STATE;
-
-      const result = await sendRequest({ requestId, language }, controller.signal);
-      const usage = findUsage(result);
-      if (usage) await runWrite(() => updateCachedAccount(database, { usage }));
-      if (result.status === 'succeeded') {
-        if (activeController.current === controller) await onSuccess(result.value);
-        return IDLE_STATE;
-      }
-      const failure = classifyAiFailure(result);
-      return failure === 'limitReached'
-        ? { status: 'limitReached', availableCount: readAvailableCount() }
-        : { status: 'failed', failure, retryRequest };
-    }
-
-    function finishTask(finalState: AiRequestState): void {
+    function finishTask(failure: AiFailure | 'limitReached' | null): void {
       if (activeController.current !== controller) return;
       activeController.current = null;
-      setState(finalState);
+      // The server limits how often one ID can be repeated.
+      const retryTask = {
+        requestId: failure === 'rateLimited' ? undefined : requestId,
+        sendRequest,
+        onSuccess,
+      };
+      if (failure === null) setState(IDLE_STATE);
+      else if (failure === 'limitReached')
+        setState({ status: failure, availableCount: readAvailableCount() });
+      else setState({ status: 'failed', failure, retryRequest: () => startRequest(retryTask) });
     }
 
-    runTask().then(finishTask, (error: unknown) => {
+    controller.signal.addEventListener('abort', () => finishTask('cancelled'));
+    runTask(task, requestId, controller.signal).then(finishTask, (error: unknown) => {
       crashReporter.reportError(error);
-      finishTask({ status: 'failed', failure: 'serverError', retryRequest });
+      finishTask('serverError');
     });
   }
 
-  function resetRequest(): void {
+  function cancelRequest(): void {
     activeController.current?.abort();
-    activeController.current = null;
+  }
+
+  function resetRequest(): void {
+    cancelRequest();
     setState(IDLE_STATE);
   }
 
   const isLimitLifted = state.status === 'limitReached' && availableCount > state.availableCount;
-  return {
-    state: isLimitLifted ? IDLE_STATE : state,
-    startRequest,
-    cancelRequest: () => activeController.current?.abort(),
-    resetRequest,
-  };
+  return { state: isLimitLifted ? IDLE_STATE : state, startRequest, cancelRequest, resetRequest };
 }

@@ -1,10 +1,8 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useRef, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { usePlatformControls } from '../../ui/platform-controls';
-import { ConfirmSheet } from '../confirm-sheet';
+import { useDiscardGuard } from '../use-discard-guard';
 
 interface FormScreen {
   /** Validates, saves once however often it is called, and closes the screen on success. */
@@ -20,16 +18,10 @@ export function useFormScreen<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   saveValues: (values: Values) => Promise<boolean>,
 ): FormScreen {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { playHaptic } = usePlatformControls();
   const phase = useRef<'editing' | 'saving' | 'closing'>('editing');
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(form.formState.isDirty, ({ data: { action } }) => {
-    if (phase.current === 'closing') navigation.dispatch(action);
-    else setBlockedAction(action);
-  });
+  const discardSheet = useDiscardGuard(form.formState.isDirty, () => phase.current === 'closing');
 
   function closeScreen(): void {
     if (phase.current === 'closing') return;
@@ -43,18 +35,6 @@ export function useFormScreen<Values extends FieldValues>(
     if (await saveValues(values)) closeScreen();
     else phase.current = 'editing';
   }
-
-  const discardSheet = blockedAction && (
-    <ConfirmSheet
-      icon={Undo2}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
-      onClose={() => setBlockedAction(null)}
-    />
-  );
 
   return {
     submitForm: () => form.handleSubmit(saveAndClose, () => playHaptic('error'))(),

@@ -18,7 +18,8 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const scrollView = useRef<ComponentRef<typeof KeyboardChatScrollView>>(null);
-  const scrolledKey = useRef<string | null>(null);
+  // The scroll view clamps this offset to its content. Null once the user has scrolled elsewhere.
+  const targetOffset = useRef<number | null>(null);
   const [startIndex, setStartIndex] = useState(Math.max(0, messages.length - PAGE_SIZE));
   const questionIndex = Math.max(
     startIndex,
@@ -26,17 +27,20 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
   );
   const exchangeKey = `${messages.length}:${state.status}`;
 
-  /** Scrolls once for each change, to the last question, so that a long answer is read from its start. */
+  function restoreScrollTarget(): void {
+    if (targetOffset.current !== null)
+      scrollView.current?.scrollTo({ y: targetOffset.current, animated: false });
+  }
+
+  /** Shows the last question with the start of its answer, or else the request's status below it. */
   function scrollToExchange({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (scrolledKey.current === exchangeKey) return;
-    const animated = scrolledKey.current !== null;
-    scrolledKey.current = exchangeKey;
-    // The scroll view has its new content size on the next frame.
-    requestAnimationFrame(() => {
-      if (state.status === 'idle')
-        scrollView.current?.scrollTo({ y: questionIndex === 0 ? 0 : layout.y, animated });
-      else scrollView.current?.scrollToEnd({ animated });
-    });
+    targetOffset.current = state.status === 'idle' ? layout.y : layout.y + layout.height;
+    restoreScrollTarget();
+  }
+
+  function showEarlierMessages(): void {
+    targetOffset.current = null;
+    setStartIndex(Math.max(0, startIndex - PAGE_SIZE));
   }
 
   return (
@@ -46,16 +50,14 @@ export function MessageList({ conversation }: { conversation: Conversation }): R
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      onLayout={restoreScrollTarget}
+      onContentSizeChange={restoreScrollTarget}
+      onScrollBeginDrag={() => (targetOffset.current = null)}
     >
       <View style={styles.attachment}>
         <AttachmentRow report={report} />
       </View>
-      {startIndex > 0 && (
-        <TextButton
-          label={t('ask.showEarlier')}
-          onPress={() => setStartIndex(Math.max(0, startIndex - PAGE_SIZE))}
-        />
-      )}
+      {startIndex > 0 && <TextButton label={t('ask.showEarlier')} onPress={showEarlierMessages} />}
       {messages.slice(startIndex, questionIndex).map((message) => (
         <MessageBubble key={message.id} message={message} />
       ))}

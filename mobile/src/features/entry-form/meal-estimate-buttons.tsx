@@ -45,7 +45,7 @@ export function MealEstimateButtons({ children }: PropsWithChildren): ReactEleme
         label={t('ai.meal.takePhoto')}
         tone="secondary"
         shape="tile"
-        onPress={estimateFromCamera}
+        onPress={() => void estimateFromCamera()}
       />
       {children}
     </Row>

@@ -2,7 +2,7 @@ export const ask = {
   title: 'Ask',
   newThread: 'New conversation',
   introTitle: 'Ask about your records',
-  introMessage: 'Answers draw on your recent meals, activity and weight.',
+  introMessage: 'Get answers based on what you ate, what you burned and how your weight is moving.',
   suggestionsTitle: 'Try asking',
   dailyTotals: 'Daily totals',
   question: 'Your question',
