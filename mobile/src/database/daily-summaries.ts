@@ -14,7 +14,7 @@ import { listExcludedDates } from './excluded-days';
 import { sumExerciseByDate } from './exercise-entries';
 import { listGoalHistory } from './goals';
 import { listHealthDays } from './health-days';
-import { sumMealsByDate } from './meal-entries';
+import { sumMealsByDate } from './meal-totals';
 import { getProfile } from './profile';
 import { findNearestWeight, listBodyFatSamples, listStoredWeights } from './weight-entries';
 

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
-import type { ExerciseTotals } from '../domain/daily-summary';
 import type { ExerciseEntry } from '../domain/entries';
-import type { DateRange, LocalDate } from '../domain/local-date';
+import type { DateRange } from '../domain/local-date';
 import { INSERTION_ORDER, matchDateRange, type Database } from './database';
+import { defineRangeQuery, matchRequestedRange } from './range-query';
 import { exerciseEntries } from './schema';
 
 export function listExerciseEntries(database: Database, dateRange: DateRange): ExerciseEntry[] {
@@ -14,20 +14,16 @@ export function listExerciseEntries(database: Database, dateRange: DateRange): E
     .all();
 }
 
-export function sumExerciseByDate(
-  database: Database,
-  dateRange: DateRange,
-): (ExerciseTotals & { localDate: LocalDate })[] {
-  const { localDate, kcal, isUntracked, durationMinutes } = exerciseEntries;
-  return database
-    .select({
-      localDate,
-      kcal: sql<number>`sum(${kcal})`,
-      untrackedKcal: sql<number>`total(${kcal}) filter (where ${isUntracked})`,
-      durationMinutes: sql<number>`sum(${durationMinutes})`,
-    })
-    .from(exerciseEntries)
-    .where(matchDateRange(localDate, dateRange))
-    .groupBy(localDate)
-    .all();
-}
+export const sumExerciseByDate = defineRangeQuery(
+  {
+    localDate: exerciseEntries.localDate,
+    kcal: sql<number>`sum(${exerciseEntries.kcal})`,
+    untrackedKcal: sql<number>`total(${exerciseEntries.kcal}) filter (where ${exerciseEntries.isUntracked})`,
+    durationMinutes: sql<number>`sum(${exerciseEntries.durationMinutes})`,
+  },
+  (select) =>
+    select
+      .from(exerciseEntries)
+      .where(matchRequestedRange(exerciseEntries.localDate))
+      .groupBy(exerciseEntries.localDate),
+);
