@@ -1,18 +1,35 @@
+import { saveCardConfigs } from '../../src/database/card-configs';
+import { buildDefaultCardConfig, CARD_IDS, type CardId } from '../../src/domain/card-configs';
+import { buildMealEntry } from '../seeds/builders';
+import { getDemoFood } from '../seeds/demo-menu';
 import { seedRecords } from '../seeds/seed-records';
-import { buildSteadyHistory, type SteadyHistoryOptions } from '../seeds/steady-history';
-import { setUpPlus } from './account-set-ups';
 import type { Scenario, ScenarioContext } from './scenario';
 
-type SetUp = NonNullable<Scenario['setUp']>;
+export type SetUp = NonNullable<Scenario['setUp']>;
 
-/** Returns `setUp` for a user who has Plus. */
-export function addPlusPlan(setUp: SetUp): SetUp {
+export function combineSetUps(...setUps: SetUp[]): SetUp {
   return async (context) => {
-    await setUp(context);
-    await setUpPlus(context);
+    for (const setUp of setUps) await setUp(context);
   };
 }
 
-export function createSteadyHistorySetUp(options: SteadyHistoryOptions): SetUp {
-  return addPlusPlan(({ database }: ScenarioContext) => seedRecords(database, buildSteadyHistory(options)));
+/** Returns a set-up that hides every Trends card except `cardIds`. */
+export function createVisibleCardsSetUp(cardIds: readonly CardId[]): SetUp {
+  const configs = CARD_IDS.map((cardId) => ({
+    ...buildDefaultCardConfig(cardId),
+    isVisible: cardIds.includes(cardId),
+  }));
+  return ({ database }) => saveCardConfigs(database, configs);
+}
+
+/** One logged day on which a meal lacks nutrients, with steps switched off. */
+export function setUpSparseWeek({ database, language }: ScenarioContext): void {
+  const localDate = '2027-01-12';
+  seedRecords(database, {
+    settings: { isStepsEnabled: false },
+    meals: [
+      buildMealEntry({ localDate, ...getDemoFood('bento', language) }),
+      buildMealEntry({ localDate, slot: 'dinner', name: getDemoFood('pizza', language).name, kcal: 1700 }),
+    ],
+  });
 }

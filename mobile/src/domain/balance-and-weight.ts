@@ -23,7 +23,7 @@ export interface WeightAgreement {
   verdict: 'matching' | 'higher' | 'lower';
 }
 
-export interface BalanceAndWeight {
+interface BalanceAndWeight {
   weeks: WeeklyBalance[];
   agreement: WeightAgreement | null;
 }

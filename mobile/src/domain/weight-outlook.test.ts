@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit/math';
 import { buildGoals } from '../../dev/seeds/builders';
 import type { EnergyModel } from './expenditure-estimate';
-import { forecastTarget, projectWeight } from './weight-outlook';
+import { findTargetWindow, forecastTarget, getMonthPart, projectWeight } from './weight-outlook';
 
 /** A person of 80 kg who burns 2,400 kcal a day. */
 function buildModel(intakeKcal: number): EnergyModel {
@@ -61,4 +61,28 @@ describe('forecastTarget', () => {
       expect(forecastTarget(buildModel(intakeKcal), buildGoals(goals))).toEqual(expected);
     },
   );
+});
+
+describe('findTargetWindow', () => {
+  it.each([
+    [1960, 75],
+    [2840, 85],
+  ])('surrounds the 101-day forecast on %d kcal toward %d kg', (intakeKcal, targetWeightKg) => {
+    expect(findTargetWindow(buildModel(intakeKcal), targetWeightKg)).toEqual({
+      firstDayCount: 84,
+      lastDayCount: 168,
+    });
+  });
+
+  it('has no end when the band includes never reaching the target', () => {
+    expect(findTargetWindow(buildModel(2250), 75).lastDayCount).toBeNull();
+  });
+});
+
+it.each([
+  ['2027-03-10', 'early'],
+  ['2027-03-11', 'middle'],
+  ['2027-03-21', 'late'],
+])('getMonthPart classifies %s as %s', (localDate, expectedPart) => {
+  expect(getMonthPart(localDate)).toBe(expectedPart);
 });

@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit/math';
+import { meanBy, range } from 'es-toolkit/math';
 import { EXPENDITURE_KCAL_PER_KG } from './energy-filter';
 import { INTERVAL_Z_SCORE, type EnergyModel } from './expenditure-estimate';
 import { isTargetWeightReached, type Goals } from './goals';
@@ -15,6 +15,11 @@ interface ProjectedWeight {
 /** `distant` means that the weight moves toward the target but levels off or needs over two years. */
 type TargetForecast =
   { status: 'approaching'; dayCount: number } | { status: 'reached' | 'distant' | 'steady' | 'diverging' };
+
+interface TargetWindow {
+  firstDayCount: number;
+  lastDayCount: number | null;
+}
 
 const RECENT_INTAKE_DAY_COUNT = 28;
 const MAX_WEIGHT_AGE_DAYS = 14;
@@ -70,6 +75,21 @@ export function forecastTarget(model: EnergyModel, goals: Goals): TargetForecast
   if (requiredFraction >= 1) return { status: 'distant' };
   const dayCount = Math.ceil((-Math.log(1 - requiredFraction) * KCAL_PER_KG) / EXPENDITURE_KCAL_PER_KG);
   return dayCount > MAX_FORECAST_DAY_COUNT ? { status: 'distant' } : { status: 'approaching', dayCount };
+}
+
+/** Returns the days on which the band contains the target, to the week. The end is null after two years. */
+export function findTargetWindow(model: EnergyModel, targetWeightKg: number): TargetWindow {
+  const isLosing = targetWeightKg < model.state.massKg;
+  const isPastTarget = (weightKg: number): boolean =>
+    isLosing ? weightKg <= targetWeightKg : weightKg >= targetWeightKg;
+  const weeks = range(0, MAX_FORECAST_DAY_COUNT, 7).map((dayCount) => {
+    const { lowerKg, upperKg } = projectWeight(model, dayCount);
+    return { dayCount, bounds: [lowerKg, upperKg] };
+  });
+  return {
+    firstDayCount: weeks.find(({ bounds }) => bounds.some(isPastTarget))?.dayCount ?? MAX_FORECAST_DAY_COUNT,
+    lastDayCount: weeks.find(({ bounds }) => bounds.every(isPastTarget))?.dayCount ?? null,
+  };
 }
 
 /** Without a recent weight, even the starting point of the outlook would be an extrapolation. */

@@ -6,7 +6,7 @@ interface WeightTrend {
   kgPerDay: number;
 }
 
-export interface WeightPace {
+interface WeightPace {
   kgPerWeek: number;
   percentPerWeek: number;
 }

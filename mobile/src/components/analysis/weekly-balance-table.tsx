@@ -13,13 +13,16 @@ import { getBalanceColor } from '../charts/balance-chart';
 const MIN_SCALE_KG = 0.3;
 
 interface SignedCellProps {
-  text: string;
+  /** Null if the week has no value. */
+  text: string | null;
+  unit: string;
   /** In [-1, 1]. The bar starts at the center of the cell. */
   fraction: number;
   color: ColorName;
 }
 
-function SignedCell({ text, fraction, color }: SignedCellProps): ReactElement {
+function SignedCell({ text, unit, fraction, color }: SignedCellProps): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   const barPosition = {
     left: `${50 + 50 * Math.min(0, fraction)}%`,
@@ -34,7 +37,8 @@ function SignedCell({ text, fraction, color }: SignedCellProps): ReactElement {
         isTabular
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
-        {text}
+        {text ?? t('common.noValue')}
+        {text !== null && <TableCaption text={` ${unit}`} />}
       </Text>
       <View style={[styles.bar, { backgroundColor: colors.surfaceMuted }]}>
         <View style={[styles.bar, barPosition, { backgroundColor: colors[color] }]} />
@@ -74,13 +78,10 @@ export function WeeklyBalanceTable({ weeks }: { weeks: readonly WeeklyBalance[] 
           <TableCaption text={t('analysis.balanceAndWeight.week')} />
         </Column>
         <Column flex={4}>
-          <TableCaption text={t('analysis.balanceAndWeight.balanceColumn')} align="center" />
+          <TableCaption text={t('common.metrics.balance')} align="center" />
         </Column>
         <Column flex={4}>
-          <TableCaption
-            text={t('analysis.balanceAndWeight.weightColumn', { unit: weightUnit })}
-            align="center"
-          />
+          <TableCaption text={t('analysis.balanceAndWeight.averageWeight')} align="center" />
         </Column>
       </Row>
       {weeks.map(({ startDate, balance, weightChangeKg }) => (
@@ -94,12 +95,14 @@ export function WeeklyBalanceTable({ weeks }: { weeks: readonly WeeklyBalance[] 
             />
           </Column>
           <SignedCell
-            text={balance ? formatSignedNumber(balance.total) : t('common.noValue')}
+            text={balance ? formatSignedNumber(balance.total) : null}
+            unit={t('common.units.kcal')}
             fraction={(balance?.total ?? 0) / KCAL_PER_KG / scaleKg}
             color={getBalanceColor(balance?.total ?? 0)}
           />
           <SignedCell
-            text={weightChangeKg === null ? t('common.noValue') : formatWeightChange(weightChangeKg)}
+            text={weightChangeKg === null ? null : formatWeightChange(weightChangeKg)}
+            unit={weightUnit}
             fraction={(weightChangeKg ?? 0) / scaleKg}
             color="weight"
           />

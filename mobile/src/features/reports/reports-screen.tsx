@@ -1,7 +1,7 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AdBanner } from '../../components/ad-banner';
 import { PeriodPager, TodayChip } from '../../components/period-pager';
 import { ShareImageSheet } from '../../components/sharing/share-image-sheet';
@@ -29,6 +29,7 @@ export function ReportsScreen(): ReactElement {
   return (
     <TabScreen
       title={t('common.tabs.reports')}
+      isScrollable={false}
       actions={
         <>
           <TodayChip period={period} onChange={selectPeriod} />
@@ -41,24 +42,26 @@ export function ReportsScreen(): ReactElement {
         </>
       }
     >
-      <SegmentedControl
-        label={t('reports.sizeLabel')}
-        options={REPORT_SIZES.map((size) => ({ value: size, label: t(`reports.sizes.${size}`) }))}
-        value={period.size}
-        onChange={selectSize}
-      />
-      <View style={styles.pager}>
+      <View style={styles.controls}>
+        <SegmentedControl
+          label={t('reports.sizeLabel')}
+          options={REPORT_SIZES.map((size) => ({ value: size, label: t(`reports.sizes.${size}`) }))}
+          value={period.size}
+          onChange={selectSize}
+        />
         <PeriodPager period={period} onChange={selectPeriod} />
       </View>
-      {report ? (
-        <>
-          <ReportOverview data={data} report={report} />
-          <ReportDetails data={data} report={report} />
-        </>
-      ) : (
-        <EmptyReport data={data} />
-      )}
-      <AdBanner />
+      <ScrollView contentContainerStyle={styles.content}>
+        {report ? (
+          <>
+            <ReportOverview data={data} report={report} />
+            <ReportDetails data={data} report={report} />
+          </>
+        ) : (
+          <EmptyReport data={data} />
+        )}
+        <AdBanner />
+      </ScrollView>
       {report && isShareSheetOpen && (
         <ShareImageSheet period={period} onClose={() => setIsShareSheetOpen(false)}>
           <ReportOverview data={data} report={report} />
@@ -68,4 +71,7 @@ export function ReportsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ pager: { marginVertical: -SPACING.md } });
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: SPACING.lg },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
+});

@@ -39,8 +39,10 @@ export const analysis = {
   },
   outlook: {
     monthParts: { early: 'Early {{month}}', middle: 'Mid-{{month}}', late: 'Late {{month}}' },
-    atTarget: 'to reach {{weight}}',
-    atCurrentPace: 'At your current pace',
+    atTarget: 'at {{weight}}',
+    atCurrentPace: 'At this pace',
+    window: 'Likely range: {{first}} – {{last}}',
+    openWindow: '{{first}} at the soonest, but it could take much longer.',
     inWeeks: '{{unit}} in {{weeks}} weeks',
     statuses: {
       reached: 'Your weight trend has reached your target of {{weight}}.',
@@ -68,12 +70,11 @@ export const analysis = {
   weekday: {
     unit: 'kcal a day vs usual',
     baseline: 'Same weekday, past 4 weeks',
-    empty: 'Nothing to compare yet. This appears once you’ve logged the same weekday twice.',
+    empty: 'Nothing to compare yet. It needs a logged day here and the same weekday in the 4 weeks before.',
   },
   balanceAndWeight: {
     week: 'Week of',
-    balanceColumn: 'Balance, kcal',
-    weightColumn: 'Weight, {{unit}}',
+    averageWeight: 'Average weight',
     loggedDays_one: '{{count}} day',
     loggedDays_other: '{{count}} days',
     verdicts: {
@@ -94,7 +95,7 @@ export const analysis = {
     pace: 'Weight pace',
     paceUnit: '% a week',
     paceLimit: 'Within ±{{percent}}%',
-    paceDetail: '{{change}} a week, from the trend of {{dates}}',
+    paceDetail: '{{change}} a week, {{days}}-day trend',
     paceMissing: 'Needs 3 weigh-ins over a week or more.',
     percentRange: '{{min}}–{{max}}% of energy',
     saltLimit: 'Under {{grams}} g a day',

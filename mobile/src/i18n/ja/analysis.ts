@@ -43,6 +43,8 @@ export const analysis: typeof english = {
     monthParts: { early: '{{month}}上旬', middle: '{{month}}中旬', late: '{{month}}下旬' },
     atTarget: 'ごろに {{weight}}',
     atCurrentPace: '今のペースなら',
+    window: '予測の範囲：{{first}}〜{{last}}',
+    openWindow: '早ければ{{first}}、大きく遅れることもあります。',
     inWeeks: '{{unit}}（{{weeks}}週間後）',
     statuses: {
       reached: '体重の傾向は、目標の{{weight}}に到達しています。',
@@ -70,12 +72,11 @@ export const analysis: typeof english = {
   weekday: {
     unit: 'kcal / 日（いつもとの差）',
     baseline: '過去4週の同じ曜日',
-    empty: 'まだ比較できません。同じ曜日を2回記録すると表示されます。',
+    empty: 'まだ比較できません。この期間と、過去4週の同じ曜日に食事の記録が必要です。',
   },
   balanceAndWeight: {
     week: '週の初日',
-    balanceColumn: '収支（kcal）',
-    weightColumn: '体重（{{unit}}）',
+    averageWeight: '平均体重の増減',
     loggedDays_one: '{{count}}日分',
     loggedDays_other: '{{count}}日分',
     verdicts: {
@@ -96,7 +97,7 @@ export const analysis: typeof english = {
     pace: '体重の変化ペース',
     paceUnit: '% / 週',
     paceLimit: '±{{percent}}%以内',
-    paceDetail: '週に{{change}}（{{dates}}の傾向）',
+    paceDetail: '週に{{change}}（{{days}}日間の傾向）',
     paceMissing: '1週間以上にわたる3回以上の体重記録が必要です。',
     percentRange: 'エネルギー比 {{min}}〜{{max}}%',
     saltLimit: '1日 {{grams}} g未満',

@@ -5,8 +5,8 @@ import {
   BalanceAndWeightCard,
 } from '../../../components/analysis/balance-and-weight-card';
 import { PlusGate } from '../../../components/plus-gate';
+import type { PlusCardId } from '../../../domain/card-configs';
 import type { Period } from '../../../domain/period';
-import type { analysis } from '../../../i18n/en/analysis';
 import type { IconStyle } from '../../../ui/icon';
 import { EXPENDITURE_ESTIMATE_STYLE, ExpenditureEstimateCard } from './expenditure-estimate-card';
 import { PERIOD_COMPARISON_STYLE, PeriodComparisonCard } from './period-comparison-card';
@@ -14,7 +14,6 @@ import { REFERENCE_VALUES_STYLE, ReferenceValuesCard } from './reference-values-
 import { WEEKDAY_COMPARISON_STYLE, WeekdayComparisonCard } from './weekday-comparison-card';
 import { WEIGHT_OUTLOOK_STYLE, WeightOutlookCard } from './weight-outlook-card';
 
-type AnalysisCardId = keyof typeof analysis.titles;
 type CardComponent = (props: { period: Period }) => ReactElement;
 
 interface AnalysisCard {
@@ -23,7 +22,7 @@ interface AnalysisCard {
 }
 
 /** Without Plus, `Card` is not mounted, so it reads and computes nothing. */
-function createGatedCard(cardId: AnalysisCardId, iconStyle: IconStyle, Card: CardComponent): AnalysisCard {
+function createGatedCard(cardId: PlusCardId, iconStyle: IconStyle, Card: CardComponent): AnalysisCard {
   function GatedCard({ period }: { period: Period }): ReactElement {
     const { t } = useTranslation();
     return (
@@ -35,7 +34,7 @@ function createGatedCard(cardId: AnalysisCardId, iconStyle: IconStyle, Card: Car
   return { iconStyle, Component: GatedCard };
 }
 
-export const ANALYSIS_CARDS: Record<AnalysisCardId, AnalysisCard> = {
+export const ANALYSIS_CARDS: Record<PlusCardId, AnalysisCard> = {
   weightOutlook: createGatedCard('weightOutlook', WEIGHT_OUTLOOK_STYLE, WeightOutlookCard),
   expenditureEstimate: createGatedCard(
     'expenditureEstimate',

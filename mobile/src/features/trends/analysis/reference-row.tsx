@@ -39,7 +39,7 @@ export function ReferenceRow({
             variant="body"
             isTabular
             value={value === null ? t('common.noValue') : formatValue(value)}
-            unit={unit}
+            unit={value === null ? undefined : unit}
           />
           {verdict && (
             <Badge

@@ -25,7 +25,11 @@ export function WeekdayComparisonCard({ period: selectedPeriod }: { period: Peri
   const { formatPeriod } = usePeriodLabels();
   const period = getComparablePeriod(selectedPeriod, useToday());
   const comparisons = compareWithSameWeekdays(useDailySummaries(extendByBaseline(period)), period);
-  const differenceKcal = calculateAverageDifferenceKcal(comparisons);
+  // The day view states its own day's difference if it has one, and otherwise that of its week.
+  const selectedComparisons = comparisons.filter(({ localDate }) => localDate === selectedPeriod.startDate);
+  const dayDifferenceKcal =
+    selectedPeriod.size === 'day' ? calculateAverageDifferenceKcal(selectedComparisons) : null;
+  const differenceKcal = dayDifferenceKcal ?? calculateAverageDifferenceKcal(comparisons);
   return (
     <ShareableCard
       title={t('analysis.titles.weekdayComparison')}
@@ -33,13 +37,15 @@ export function WeekdayComparisonCard({ period: selectedPeriod }: { period: Peri
       period={period}
     >
       {differenceKcal === null ? (
-        <Explanation>{t('analysis.weekday.empty')}</Explanation>
+        <Explanation>
+          {t(comparisons.length === 0 ? 'analysis.comparison.notStarted' : 'analysis.weekday.empty')}
+        </Explanation>
       ) : (
         <>
           <Headline
             value={formatSignedNumber(differenceKcal)}
             unit={t('analysis.weekday.unit')}
-            context={formatPeriod(period)}
+            context={formatPeriod(dayDifferenceKcal === null ? period : selectedPeriod)}
           />
           <BaselineChart
             period={period}

@@ -7,8 +7,7 @@ import { useMetricFormat } from '../../../components/charts/use-metric-format';
 import { listGoalHistory } from '../../../database/goals';
 import { fitEnergyModel, type EnergyModel } from '../../../domain/expenditure-estimate';
 import { findGoalsForDate } from '../../../domain/goals';
-import { addDays } from '../../../domain/local-date';
-import { forecastTarget, getMonthPart, hasRecentWeight, projectWeight } from '../../../domain/weight-outlook';
+import { forecastTarget, hasRecentWeight, projectWeight } from '../../../domain/weight-outlook';
 import { useFormatters } from '../../../hooks/use-formatters';
 import { useLocalQuery } from '../../../hooks/use-local-query';
 import { useToday } from '../../../hooks/use-now';
@@ -17,6 +16,7 @@ import { Text } from '../../../ui/text';
 import { AddWeightButton } from './add-weight-button';
 import { EstimateCard } from './estimate-card';
 import { RecordRequirements } from './record-requirements';
+import { TargetDate } from './target-date';
 import { useEnergyHistory } from './use-energy-history';
 import { WeightOutlookChart } from './weight-outlook-chart';
 
@@ -24,27 +24,17 @@ export const WEIGHT_OUTLOOK_STYLE: IconStyle = { icon: Telescope, color: 'weight
 
 const DEFAULT_WEEK_COUNT = 8;
 const MIN_WEEK_COUNT = 4;
-/** A later target lies beyond the chart, and its date is given as a month only. */
 const MAX_WEEK_COUNT = 26;
 const WEEKS_AFTER_TARGET = 2;
 
 function WeightOutlook({ model }: { model: EnergyModel }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatWeight, weightUnit } = useFormatters();
+  const { formatWeight, weightUnit } = useFormatters();
   const { formatValue } = useMetricFormat('weight');
   const today = useToday();
   const goals = findGoalsForDate(useLocalQuery(['goalHistory'], listGoalHistory), today);
   const forecast = forecastTarget(model, goals);
   const weight = formatValue(goals.targetWeightKg);
-  const context = t('analysis.outlook.atCurrentPace');
-
-  function formatApproximateDate(dayCount: number): string {
-    const localDate = addDays(today, dayCount);
-    if (dayCount > 7 * MAX_WEEK_COUNT) return formatDate(localDate, 'yearMonth');
-    return t(`analysis.outlook.monthParts.${getMonthPart(localDate)}`, {
-      month: formatDate(localDate, 'month'),
-    });
-  }
 
   if (forecast.status === 'approaching') {
     const weekCount = clamp(
@@ -54,11 +44,7 @@ function WeightOutlook({ model }: { model: EnergyModel }): ReactElement {
     );
     return (
       <>
-        <Headline
-          value={formatApproximateDate(forecast.dayCount)}
-          unit={t('analysis.outlook.atTarget', { weight })}
-          context={context}
-        />
+        <TargetDate model={model} targetWeightKg={goals.targetWeightKg} dayCount={forecast.dayCount} />
         <WeightOutlookChart model={model} targetWeightKg={goals.targetWeightKg} weekCount={weekCount} />
       </>
     );
@@ -68,7 +54,7 @@ function WeightOutlook({ model }: { model: EnergyModel }): ReactElement {
       <Headline
         value={formatWeight(projectWeight(model, 7 * DEFAULT_WEEK_COUNT).weightKg)}
         unit={t('analysis.outlook.inWeeks', { unit: weightUnit, weeks: DEFAULT_WEEK_COUNT })}
-        context={context}
+        context={t('analysis.outlook.atCurrentPace')}
       />
       <Text variant="label">{t(`analysis.outlook.statuses.${forecast.status}`, { weight })}</Text>
       <WeightOutlookChart

@@ -28,7 +28,7 @@ function averageByWeek(points: readonly ChartPoint[], todayX: number): ChartPoin
       x: meanBy(weekPoints, ({ x }) => x),
       value: meanBy(weekPoints, ({ value }) => value),
     }))
-    .reverse();
+    .sort((first, second) => first.x - second.x);
 }
 
 export function WeightOutlookChart({
@@ -105,7 +105,7 @@ export function WeightOutlookChart({
       ]}
       inspection={{ xValues: projection.map(({ x }) => x), describeItem: describeWeek }}
     >
-      {(layout) => (
+      {(layout, inspectedIndex) => (
         <>
           <BandMark layout={layout} points={projection} color="weight" />
           <LineMark
@@ -114,7 +114,12 @@ export function WeightOutlookChart({
             color="weight"
           />
           <LineMark layout={layout} points={projection} color="weight" lineStyle="dotted" />
-          <PointMark layout={layout} point={todayPoint} color="weight" variant="emphasized" />
+          <PointMark
+            layout={layout}
+            point={projection[inspectedIndex ?? 0] ?? todayPoint}
+            color="weight"
+            variant="emphasized"
+          />
         </>
       )}
     </ChartFrame>

@@ -16,15 +16,14 @@ const LIMIT_PERCENT = REFERENCE_VALUES.maxWeeklyWeightChangePercent;
 
 export function WeightPaceRow({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateRange, formatSignedNumber, formatWeightChange, weightUnit } = useFormatters();
+  const { formatSignedNumber, formatWeightChange, weightUnit } = useFormatters();
   const endDate = getLastElapsedDate(period, useToday());
   const dayCount = Math.max(MIN_TREND_DAY_COUNT, countDaysBetween(period.startDate, endDate) + 1);
-  const dateRange = getTrailingRange(endDate, dayCount);
-  const pace = calculateWeightPace(useDailySummaries(dateRange));
+  const pace = calculateWeightPace(useDailySummaries(getTrailingRange(endDate, dayCount)));
   const basisText = pace
     ? t('analysis.reference.paceDetail', {
         change: `${formatWeightChange(pace.kgPerWeek)} ${weightUnit}`,
-        dates: formatDateRange(dateRange),
+        days: dayCount,
       })
     : t('analysis.reference.paceMissing');
   return (
