@@ -9,7 +9,7 @@ import type { PurchaseRequest } from '@calorie-balance/contracts/purchases';
 import type { DayTotals, RecordSummary } from '@calorie-balance/contracts/summaries';
 import type { ProviderContext } from '../src/ai/providers';
 
-export const DAY_MS = 86_400_000;
+const DAY_MS = 86_400_000;
 /** Noon in Tokyo. */
 export const START_TIME = Date.parse('2026-06-01T03:00:00Z');
 

@@ -46,6 +46,16 @@ export function buildPointsTransaction(overrides: Partial<Transaction> = {}): Tr
   });
 }
 
+/** A point pack that shares no owner ID with any other transaction. */
+export function buildUnrelatedPack(index: number): Transaction {
+  const transactionId = `pack-${index}`;
+  return buildPointsTransaction({
+    transactionId,
+    originalTransactionId: transactionId,
+    appTransactionId: undefined,
+  });
+}
+
 /** The real adapter, trusting `rootCertificate` and making no network request. */
 export function createOfflineAppStoreClient(rootCertificate: Buffer) {
   return createAppStoreClient({ ...APP_IDENTITY, rootCertificate, enableOnlineChecks: false });

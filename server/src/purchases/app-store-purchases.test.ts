@@ -1,9 +1,11 @@
+import { range, sumBy } from 'es-toolkit';
 import { UnsecuredJWT } from 'jose';
 import { describe, expect, it } from 'vitest';
 import { getTimeAfterDays } from '../../test/builders';
 import {
   buildPointsTransaction,
   buildSubscriptionTransaction,
+  buildUnrelatedPack,
   createFakeAppStore,
 } from '../../test/fake-app-store';
 import { startAppStoreServer } from '../../test/store-servers';
@@ -79,6 +81,25 @@ describe('a point pack', () => {
     await Promise.all(Array.from({ length: 15 }, () => submitTransaction(POINTS)));
 
     expect((await client.getUsage()).points).toBe(50);
+  });
+
+  it('credits once when several installations submit it concurrently', async () => {
+    const { server, submitTransaction } = await startAppStoreServer(databaseUrl);
+    const clients = await Promise.all(range(10).map(() => server.registerClient()));
+
+    await Promise.all(clients.map((client) => submitTransaction(POINTS, client)));
+
+    const usages = await Promise.all(clients.map((client) => client.getUsage()));
+    expect(sumBy(usages, ({ points }) => points)).toBe(50);
+  });
+
+  it('adds up with concurrent packs that share no owner ID', async () => {
+    const { client, submitTransaction } = await startAppStoreServer(databaseUrl);
+    const packs = range(10).map((index) => buildUnrelatedPack(index));
+
+    await Promise.all(packs.map((pack) => submitTransaction(pack)));
+
+    expect((await client.getUsage()).points).toBe(500);
   });
 
   it('credits nothing when another installation replays it', async () => {

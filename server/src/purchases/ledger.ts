@@ -1,7 +1,8 @@
-import { and, arrayOverlaps, eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { ADVISORY_LOCK_IDS, runTransaction, type Database, type Transaction } from '../database/database';
+import { and, arrayOverlaps, eq, isNull, type SQL } from 'drizzle-orm';
+import { runTransaction, type Database, type Transaction } from '../database/database';
 import { purchases } from '../database/schema';
-import { linkInstallation } from './link-installation';
+import { lockLedger, type LockMode } from './ledger-lock';
+import { deleteExcessInstallations, mergeAccounts, updateLinkTime } from './link-installation';
 import { isSubscriptionProduct, mergePurchaseStates, type Purchase } from './purchase';
 import { recalculateAccount } from './recalculate-account';
 
@@ -36,45 +37,63 @@ function buildLedgerEntry(
   };
 }
 
-async function writeLedgerEntry(transaction: Transaction, submission: Submission): Promise<LedgerEntry> {
-  const { purchase, installationId, now } = submission;
-  const ownerEntries = await transaction.select().from(purchases).where(matchOwner(purchase));
-  const storedEntry = ownerEntries.find(({ transactionId }) => transactionId === purchase.transactionId);
-  const ownerAccountId =
-    storedEntry?.accountId ?? ownerEntries.find((entry) => entry.accountId)?.accountId ?? null;
+async function saveLedgerEntry(
+  transaction: Transaction,
+  entry: LedgerEntry,
+  ownerEntries: LedgerEntry[],
+): Promise<void> {
+  const primaryKey = [purchases.store, purchases.environment, purchases.transactionId];
+  await transaction.insert(purchases).values(entry).onConflictDoUpdate({ target: primaryKey, set: entry });
+  const { accountId } = entry;
+  if (accountId === null) return;
 
-  // Submitting a subscription again restores its account. Submitting a point pack again grants nothing.
-  const isReplay = storedEntry?.isClaimed && !isSubscriptionProduct(purchase.productId);
-  const accountId =
-    installationId === null || isReplay
-      ? ownerAccountId
-      : await linkInstallation(transaction, { installationId, ownerAccountId, now });
-
-  const entry = buildLedgerEntry(submission, storedEntry, accountId);
-  await transaction
-    .insert(purchases)
-    .values(entry)
-    .onConflictDoUpdate({
-      target: [purchases.store, purchases.environment, purchases.transactionId],
-      set: entry,
-    });
-  if (accountId === null) return entry;
-
+  // Notifications that arrived before the buyer's first submission left entries without an account.
   if (ownerEntries.some((ownerEntry) => ownerEntry.accountId === null)) {
     await transaction
       .update(purchases)
       .set({ accountId })
-      .where(and(matchOwner(purchase), isNull(purchases.accountId)));
+      .where(and(matchOwner(entry), isNull(purchases.accountId)));
   }
   await recalculateAccount(transaction, accountId);
+}
+
+/** Returns null, without recording the purchase, if that needs the exclusive lock and `lockMode` is shared. */
+async function tryRecordPurchase(
+  transaction: Transaction,
+  submission: Submission,
+  lockMode: LockMode,
+): Promise<LedgerEntry | null> {
+  const { purchase, installationId, now } = submission;
+  await lockLedger(transaction, lockMode, purchase.ownerIds);
+  const ownerEntries = await transaction.select().from(purchases).where(matchOwner(purchase));
+  const storedEntry = ownerEntries.find(({ transactionId }) => transactionId === purchase.transactionId);
+  let accountId = storedEntry?.accountId ?? ownerEntries.find((entry) => entry.accountId)?.accountId ?? null;
+
+  // Submitting a subscription again restores its account. Submitting a point pack again grants nothing.
+  const isReplay = storedEntry?.isClaimed && !isSubscriptionProduct(purchase.productId);
+  if (installationId !== null && !isReplay) {
+    const installationAccountId = await updateLinkTime(transaction, installationId, now);
+    accountId ??= installationAccountId;
+    if (accountId !== installationAccountId) {
+      if (lockMode === 'shared') return null;
+      await mergeAccounts(transaction, installationAccountId, accountId);
+      await deleteExcessInstallations(transaction, accountId, installationId);
+    }
+  }
+
+  const entry = buildLedgerEntry(submission, storedEntry, accountId);
+  await saveLedgerEntry(transaction, entry, ownerEntries);
   return entry;
 }
 
 /** Writes a verified purchase to the ledger and credits its account, in one transaction. Idempotent. */
-export function recordPurchase(database: Database, submission: Submission): Promise<LedgerEntry> {
-  return runTransaction(database, async (transaction) => {
-    // A write can merge two accounts that are not known beforehand, so ledger writes run one at a time.
-    await transaction.execute(sql`SELECT pg_advisory_xact_lock(${ADVISORY_LOCK_IDS.ledger})`);
-    return writeLedgerEntry(transaction, submission);
-  });
+export async function recordPurchase(
+  database: Database,
+  submission: Submission,
+  lockMode: LockMode = 'shared',
+): Promise<LedgerEntry> {
+  const entry = await runTransaction(database, (transaction) =>
+    tryRecordPurchase(transaction, submission, lockMode),
+  );
+  return entry ?? recordPurchase(database, submission, 'exclusive');
 }

@@ -1,6 +1,11 @@
+import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { getTimeAfterDays } from '../../test/builders';
-import { buildPointsTransaction, buildSubscriptionTransaction } from '../../test/fake-app-store';
+import {
+  buildPointsTransaction,
+  buildSubscriptionTransaction,
+  buildUnrelatedPack,
+} from '../../test/fake-app-store';
 import { startAppStoreServer } from '../../test/store-servers';
 import { setUpTestDatabase } from '../../test/test-database';
 
@@ -53,12 +58,26 @@ it('finds the account through a new point pack of the same Apple Account', async
 
 it('keeps the balance that the new installation had before the restore', async () => {
   const { newClient, submitTransaction } = await setUpReinstall();
-  await submitTransaction({ ...SECOND_PACK, appTransactionId: undefined }, newClient);
+  await submitTransaction(buildUnrelatedPack(0), newClient);
   await newClient.estimateMeals(6);
 
   await submitTransaction(SUBSCRIPTION, newClient);
 
   expect((await newClient.getUsage()).points).toBe(99);
+});
+
+it('keeps the packs that are bought while the restore runs', async () => {
+  const { client, newClient, submitTransaction } = await setUpReinstall();
+
+  await Promise.all([
+    submitTransaction(SUBSCRIPTION, newClient),
+    ...range(10).flatMap((index) => [
+      submitTransaction(buildUnrelatedPack(index), newClient),
+      submitTransaction(buildUnrelatedPack(index + 10), client),
+    ]),
+  ]);
+
+  expect((await newClient.getUsage()).points).toBe(1050);
 });
 
 it("keeps different buyers' accounts apart", async () => {

@@ -7,15 +7,12 @@ import { recalculateAccount } from './recalculate-account';
 /** Bounds the sharing of a copied transaction. A removed installation registers again and can restore. */
 const MAX_INSTALLATIONS_PER_ACCOUNT = 10;
 
-interface LinkRequest {
-  installationId: string;
-  /** The account that holds the buyer's earlier purchases, if there are any. */
-  ownerAccountId: string | null;
-  now: number;
-}
-
 /** Moves everything that the source account bought or spent, so that neither side loses points. */
-async function mergeAccounts(transaction: Transaction, sourceId: string, targetId: string): Promise<void> {
+export async function mergeAccounts(
+  transaction: Transaction,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
   const [source] = await transaction
     .select()
     .from(accounts)
@@ -44,7 +41,7 @@ async function mergeAccounts(transaction: Transaction, sourceId: string, targetI
     );
 }
 
-async function deleteExcessInstallations(
+export async function deleteExcessInstallations(
   transaction: Transaction,
   accountId: string,
   retainedId: string,
@@ -58,10 +55,11 @@ async function deleteExcessInstallations(
   await transaction.delete(installations).where(inArray(installations.id, excessIds));
 }
 
-/** Joins the installation to the buyer's account, or keeps its own for a new buyer. Returns that account's ID. */
-export async function linkInstallation(
+/** Records that the installation submitted a purchase, and returns the ID of its current account. */
+export async function updateLinkTime(
   transaction: Transaction,
-  { installationId, ownerAccountId, now }: LinkRequest,
+  installationId: string,
+  now: number,
 ): Promise<string> {
   const [installation] = await transaction
     .update(installations)
@@ -69,9 +67,5 @@ export async function linkInstallation(
     .where(eq(installations.id, installationId))
     .returning({ accountId: installations.accountId });
   if (!installation) throw new ApiError('unauthorized', 'The installation was removed from its account');
-  if (ownerAccountId === null || ownerAccountId === installation.accountId) return installation.accountId;
-
-  await mergeAccounts(transaction, installation.accountId, ownerAccountId);
-  await deleteExcessInstallations(transaction, ownerAccountId, installationId);
-  return ownerAccountId;
+  return installation.accountId;
 }
