@@ -6,7 +6,7 @@ import { buildRejection } from '../fakes/fake-ai-client';
 import type { FakeStoreResponses } from '../fakes/fake-billing';
 import { PLUS_ENTITLEMENT, setUpAccount } from './account-set-ups';
 import type { Scenario, ScenariosByName, ScenarioStep } from './scenario';
-import { setUpDemo, setUpDemoDay } from './set-ups';
+import { setUpDemo, setUpDemoDay, setUpNewUser } from './set-ups';
 import { listSettingsSteps } from './settings-scenarios';
 
 interface PurchaseState {
@@ -97,6 +97,27 @@ export const PLUS_SCENARIOS: ScenariosByName = {
     entitlement: PLUS_ENTITLEMENT,
     points: 120,
   }),
+  'ad-banner': {
+    setUp: setUpDemo,
+    listSteps: (t) => [{ press: t('common.tabs.reports') }, { scrollTo: t('plus.ads.remove') }],
+  },
+  'ad-failed': {
+    setUp(context) {
+      setUpNewUser(context);
+      context.services.ads.state.hasInventory = false;
+    },
+    listSteps: (t) => [{ press: t('common.tabs.reports') }],
+  },
+  'ad-privacy-choices': {
+    setUp(context) {
+      setUpDemoDay(context);
+      context.services.ads.state.consent = 'granted';
+    },
+    listSteps: (t) => [
+      ...listSettingsSteps(t, t('settings.rows.privacy')),
+      { scrollTo: t('plus.ads.free.title') },
+    ],
+  },
   terms: buildScenario((t) => [...listPaywallSteps(t), { press: t('plus.links.terms') }]),
   'privacy-policy': buildScenario((t) => [...listPaywallSteps(t), { press: t('plus.links.privacy') }]),
 };

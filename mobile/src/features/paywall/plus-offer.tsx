@@ -19,14 +19,15 @@ import { useCheckout } from './use-checkout';
 import { usePlanStatusText } from './use-plan-status-text';
 import { useStoreCatalog } from './use-store-catalog';
 
-/** In a lower window the illustration would push the prices out of view. */
-const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 780;
+/** In a smaller window the illustration would push the prices out of view. */
+const MIN_ILLUSTRATED_WINDOW = { width: 360, height: 780 };
 
 function OfferIntroduction(): ReactElement | null {
   const { t } = useTranslation();
   const { kind } = usePlanStatus();
   const statusText = usePlanStatusText();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const isSmallWindow = width < MIN_ILLUSTRATED_WINDOW.width || height < MIN_ILLUSTRATED_WINDOW.height;
   if (kind === 'lapsed')
     return (
       <StateCard
@@ -36,7 +37,7 @@ function OfferIntroduction(): ReactElement | null {
         message={statusText}
       />
     );
-  return height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION ? <OutlookIllustration /> : null;
+  return isSmallWindow ? null : <OutlookIllustration />;
 }
 
 export function PlusOffer(): ReactElement {

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlanStatus } from '../../domain/entitlement';
 import { useAccount, useHasPlus, usePlanStatus } from '../../hooks/use-account';
+import { useRefreshAccount } from '../../hooks/use-account-refresh';
 import { useServices } from '../../hooks/use-services';
 import { Button } from '../../ui/button';
 import type { IconStyle } from '../../ui/icon';
@@ -28,11 +29,14 @@ const ICON_STYLES: Record<PlanStatus['kind'], IconStyle> = {
 function ManageButton({ productId }: { productId: string }): ReactElement {
   const { t } = useTranslation();
   const { billing } = useServices();
+  const refreshAccount = useRefreshAccount();
   const showToast = useShowToast();
 
   function openManagement(): void {
+    // iOS can show its subscription settings inside the app, and then no foreground event follows.
     billing
       .openSubscriptionManagement(productId)
+      .then(refreshAccount)
       .catch(() => showToast({ message: t('plus.plan.manageFailed'), isError: true }));
   }
 

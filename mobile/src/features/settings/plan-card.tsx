@@ -33,7 +33,7 @@ function PlanSummaryButton(): ReactElement {
 
   return (
     <Touchable
-      aria-label={compact([t('plus.plan.title'), planName, problemText, allowanceText, pointsText]).join(
+      aria-label={compact([t('plus.plan.title'), planName, problemText, pointsText, allowanceText]).join(
         ', ',
       )}
       onPress={() => navigate('Plan')}

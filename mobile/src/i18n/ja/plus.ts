@@ -50,7 +50,7 @@ export const plus: typeof english = {
     pointsAdded: '{{pointCount}}ポイントを追加しました',
     pending: {
       title: '承認待ちです',
-      message: '承認またはお支払いが完了すると、自動で反映されます。もう一度購入する必要はありません。',
+      message: '承認またはお支払いが完了すると、自動で反映されます。再購入は不要です。',
     },
     failed: {
       title: '購入を完了できませんでした',
@@ -100,14 +100,14 @@ export const plus: typeof english = {
     seePlus: 'Plusを見る',
 
     paymentProblem: 'お支払い未完了',
-    manage: 'サブスクリプションを管理',
+    manage: 'プランを管理・解約',
     manageFailed: '管理画面を開けませんでした。アプリストアから開いてください。',
   },
   allowance: {
     title: 'AIの残り回数',
     remainingUnit: '/ {{allowance}}回（今日）',
     summary: '今日のAIは残り{{remainingCount}}/{{allowance}}回',
-    explanation: '推定・AIレポート・相談で共通です。毎日リセットされます。',
+    explanation: '推定・AIレポート・相談で共通。毎日リセット。',
   },
   points: {
     title: '保有ポイント',
