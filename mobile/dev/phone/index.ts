@@ -5,6 +5,7 @@ import { createNativeControls } from '../../src/adapters/controls/native-control
 import { createExpoDevice } from '../../src/adapters/expo-device';
 import { createApp } from '../../src/create-app';
 import { registerLazyApp } from '../register-lazy-app';
+import { addSampleBanner } from '../sample-banner';
 import { createScenarioServices } from '../scenarios/create-scenario-services';
 
 // The fake backup cipher uses the global WebCrypto, which Hermes lacks.
@@ -18,5 +19,5 @@ registerLazyApp(async () => {
     createEmptyDatabase: () => drizzle(openDatabaseSync(':memory:', { useNewConnection: true })),
     language: device.getLanguage(),
   });
-  return createApp({ ...services, device });
+  return createApp({ ...services, device, ads: addSampleBanner(services.ads) });
 });

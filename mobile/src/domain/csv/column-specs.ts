@@ -1,7 +1,7 @@
 import { convertToKg } from '../units';
 
 /** The factor that converts each unit to the one in which the app stores the value. */
-export type UnitFactors = ReadonlyMap<string, number>;
+type UnitFactors = ReadonlyMap<string, number>;
 
 interface ColumnSpec {
   /** If a file has several of these columns, the earliest name wins. */
@@ -126,6 +126,8 @@ const SPECS = {
 } satisfies Record<string, ColumnSpec>;
 
 export type ImportField = keyof typeof SPECS;
+
+export const IMPORT_FIELDS = Object.keys(SPECS) as ImportField[];
 
 /** The headings that the importer understands. Letter case, width, spaces and punctuation are ignored. */
 export const COLUMN_SPECS: Record<ImportField, ColumnSpec> = SPECS;

@@ -29,7 +29,10 @@ export function splitDateTime(text: string): { dateText: string; timeText: strin
     );
     return {
       dateText: addDays(SPREADSHEET_EPOCH_DATE, Number(serialDay)),
-      timeText: minuteOfDay === 0 ? '' : `${Math.floor(minuteOfDay / 60)}:${minuteOfDay % 60}`,
+      timeText:
+        minuteOfDay === 0
+          ? ''
+          : `${Math.floor(minuteOfDay / 60)}:${String(minuteOfDay % 60).padStart(2, '0')}`,
     };
   }
   const timeIndex = TIME_START_PATTERN.exec(text)?.index ?? text.length;

@@ -1,4 +1,4 @@
-import { COLUMN_SPECS, type ImportField } from './column-specs';
+import { COLUMN_SPECS, IMPORT_FIELDS, type ImportField } from './column-specs';
 
 interface Column {
   index: number;
@@ -31,11 +31,23 @@ function findColumn(headings: string[], field: ImportField): Column | undefined 
   return undefined;
 }
 
+/** Returns `columns` with the units in `cells`, or null if `cells` is not a row of units. */
+export function applyUnitsRow(columns: Columns, cells: string[]): Columns | null {
+  const changes = IMPORT_FIELDS.flatMap((field) => {
+    const column = columns[field];
+    const unit = normalizeLabel((column && cells[column.index]) ?? '');
+    return COLUMN_SPECS[field].units?.has(unit) ? [[field, { ...column, unit }]] : [];
+  });
+  const hasDigits = cells.some((cell) => /\d/.test(normalizeLabel(cell)));
+  return changes.length > 0 && !hasDigits ? { ...columns, ...Object.fromEntries(changes) } : null;
+}
+
 /** Returns the recognized columns, or null if `headings` lacks a date or any value to import. */
 export function matchColumns(headings: string[]): Columns | null {
   if (!findColumn(headings, 'date')) return null;
-  const fields = Object.keys(COLUMN_SPECS) as ImportField[];
-  const columns: Columns = Object.fromEntries(fields.map((field) => [field, findColumn(headings, field)]));
+  const columns: Columns = Object.fromEntries(
+    IMPORT_FIELDS.map((field) => [field, findColumn(headings, field)]),
+  );
   // Beside a food's name and energy, a bare "Weight" is the portion.
   if (columns.name && columns.kcal && normalizeLabel(columns.weight?.heading ?? '') === 'weight') {
     delete columns.weight;

@@ -1,5 +1,5 @@
 import { parseDecimalInput } from '../number-input';
-import { COLUMN_SPECS, type ImportField } from './column-specs';
+import { COLUMN_SPECS, IMPORT_FIELDS } from './column-specs';
 import { getCellValue, type Table } from './read-table';
 
 /** Null if no number in the file shows which mark it uses. */
@@ -9,9 +9,12 @@ const DECIMAL_MARK_SAMPLE_ROW_COUNT = 1000;
 const UNAMBIGUOUS_DECIMAL_PATTERN = /([.,])(\d{1,2}|\d{4,})$/;
 const SINGLE_GROUP_PATTERN = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
 const POINT_GROUPED_PATTERN = /^[+-]?\d{1,3}(\.\d{3})+,\d+$/;
+// Programs write trace amounts as 1.2e-05.
+const EXPONENT_NUMBER_PATTERN = /^[+-]?\d([.,]\d+)?e[+-]?\d{1,2}$/i;
 
 /** Splits "70.5 kg" into its number and its unit. */
 export function splitQuantity(text: string): { numberText: string; unit: string } {
+  if (EXPONENT_NUMBER_PATTERN.test(text)) return { numberText: text, unit: '' };
   const unitIndex = /[^\d\s.,'’+−-]/.exec(text)?.index ?? text.length;
   return {
     numberText: text.slice(0, unitIndex).trim(),
@@ -20,9 +23,7 @@ export function splitQuantity(text: string): { numberText: string; unit: string 
 }
 
 export function detectDecimalMark({ rows }: Table): DecimalMark {
-  const numberFields = (Object.keys(COLUMN_SPECS) as ImportField[]).filter(
-    (field) => COLUMN_SPECS[field].units,
-  );
+  const numberFields = IMPORT_FIELDS.filter((field) => COLUMN_SPECS[field].units);
   const marks = rows
     .slice(0, DECIMAL_MARK_SAMPLE_ROW_COUNT)
     .flatMap((row) => numberFields.map((field) => splitQuantity(getCellValue(row, field)).numberText))
@@ -40,6 +41,7 @@ export function parseNumberText(
   decimalMark: DecimalMark,
   canExceedThousand: boolean,
 ): number | null {
+  if (EXPONENT_NUMBER_PATTERN.test(text)) return Number(text.replace(',', '.'));
   const compactText = text.replace(/(\d)[ '’](?=\d{3})/g, '$1');
   const groupMark = SINGLE_GROUP_PATTERN.exec(compactText)?.[1];
   if (groupMark) {

@@ -14,7 +14,7 @@ export interface NumberFormat {
   weightUnit: WeightUnit;
 }
 
-export type Category = MealSlot | 'exercise' | 'weight' | 'total';
+export type Category = MealSlot | 'exercise' | 'weight';
 
 const CATEGORY_LABELS: [Category, string[]][] = [
   ['breakfast', ['breakfast', '朝食', '朝', '朝ごはん', '朝ご飯']],
@@ -23,7 +23,6 @@ const CATEGORY_LABELS: [Category, string[]][] = [
   ['snack', ['snack', 'snacks', '間食', 'おやつ', '夜食']],
   ['exercise', ['exercise', '運動']],
   ['weight', ['weight', '体重']],
-  ['total', ['total', 'totals', 'subtotal', '合計', '小計']],
 ];
 const CATEGORIES_BY_LABEL = new Map(
   CATEGORY_LABELS.flatMap(([category, labels]) => labels.map((label) => [label, category] as const)),
@@ -31,12 +30,17 @@ const CATEGORIES_BY_LABEL = new Map(
 
 const FIELDS_OVER_THOUSAND: ImportField[] = ['kcal', 'intakeKcal', 'exerciseKcal', 'sodium', 'quantity'];
 const TRUE_PATTERN = /^(1([.,]0+)?|true|yes|y|はい)$/i;
+const TOTAL_PATTERN = /^((sub|daily |grand )?totals?|合計|小計):?$/i;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 export function readCategory(row: TableRow): Category | undefined {
-  const categoryText = getCellText(row, 'category');
-  if (categoryText !== '') return CATEGORIES_BY_LABEL.get(normalizeLabel(categoryText));
-  return CATEGORIES_BY_LABEL.get(normalizeLabel(getCellText(row, 'name'))) === 'total' ? 'total' : undefined;
+  return CATEGORIES_BY_LABEL.get(normalizeLabel(getCellText(row, 'category')));
+}
+
+export function isTotalRow(row: TableRow): boolean {
+  // Beside a meal slot, "Total" is the name of a food.
+  const label = getCellText(row, 'category') || getCellText(row, 'name');
+  return TOTAL_PATTERN.test(label) || TOTAL_PATTERN.test(getCellText(row, 'date'));
 }
 
 export function readFlag(row: TableRow, field: ImportField): boolean {

@@ -1,7 +1,8 @@
 import { MEAL_SLOTS } from '../meal-slots';
 import type { ImportField } from './column-specs';
 import type { ImportedExercise, ImportedMeal, ImportedWeight, RowOptions } from './imported-entries';
-import { readCategory, readFlag, type Category } from './read-cells';
+import type { Columns } from './match-columns';
+import { isTotalRow, readCategory, readFlag, type Category } from './read-cells';
 import { readExercise } from './read-exercise';
 import { readMeal } from './read-meal';
 import { getCellValue, hasText, type TableRow } from './read-table';
@@ -16,10 +17,16 @@ interface RowResult {
   skippedRow?: SkippedRow;
 }
 
+/** True for a file with a duration, one name, one energy column and no sign of meals. */
+function isExerciseLog({ duration, name, exerciseName, exerciseKcal, category, protein }: Columns): boolean {
+  return duration !== undefined && !(name && exerciseName) && !exerciseKcal && !category && !protein;
+}
+
 /** Returns the column with the energy of the row's exercise, or null if it describes none. */
 function findExerciseKcalField(row: TableRow, category: Category | undefined): ImportField | null {
   const { columns } = row;
   const hasDuration = !['', '0'].includes(getCellValue(row, 'duration'));
+  if (isExerciseLog(columns) && getCellValue(row, 'kcal') !== '') return 'kcal';
   if (category !== 'exercise' && !hasDuration && getCellValue(row, 'exerciseName') === '') return null;
   if (columns.exerciseKcal) return 'exerciseKcal';
   // A plain "Calories" column belongs to the food if the row also has a meal slot or a food name.
@@ -40,10 +47,10 @@ function findMealKcalField(row: TableRow, exerciseKcalField: ImportField | null)
 function readEntries(row: TableRow, columnCount: number, options: RowOptions): RowResult {
   // An unquoted separator inside a value shifts every later cell.
   if (hasText(row.cells.slice(columnCount))) throw new RowError('extraCells');
+  if (isTotalRow(row)) throw new RowError('total');
   if (readFlag(row, 'isDeleted')) throw new RowError('deleted');
-  const category = readCategory(row);
-  if (category === 'total') throw new RowError('total');
 
+  const category = readCategory(row);
   const slot = MEAL_SLOTS.find((mealSlot) => mealSlot === category) ?? null;
   const exerciseKcalField = findExerciseKcalField(row, category);
   const mealKcalField = findMealKcalField(row, exerciseKcalField);

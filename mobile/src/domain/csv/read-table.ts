@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type { ImportField } from './column-specs';
-import { matchColumns, type Columns } from './match-columns';
+import { applyUnitsRow, matchColumns, type Columns } from './match-columns';
 
 export interface TableRow {
   /** As a spreadsheet numbers it, from 1. */
@@ -14,6 +14,12 @@ export interface Table {
   columnCount: number;
   /** The rows below the header, without empty ones. */
   rows: TableRow[];
+}
+
+interface Header extends Omit<Table, 'rows'> {
+  delimiter: string;
+  /** Counts any title above the headings and a row of units below them. */
+  headerRowCount: number;
 }
 
 export interface TableFailure {
@@ -30,7 +36,7 @@ const HEADER_SEARCH_ROW_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 65_536;
 
 // Papa Parse guesses the delimiter from field counts, which a title or decimal commas mislead.
-function findHeader(text: string): (Omit<Table, 'rows'> & { delimiter: string; rowIndex: number }) | null {
+function findHeader(text: string): Header | null {
   for (const delimiter of DELIMITERS) {
     const { data } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
       delimiter,
@@ -38,26 +44,34 @@ function findHeader(text: string): (Omit<Table, 'rows'> & { delimiter: string; r
     });
     for (const [rowIndex, cells] of data.entries()) {
       const columns = matchColumns(cells);
-      if (columns) return { columns, columnCount: cells.length, delimiter, rowIndex };
+      if (!columns) continue;
+      const columnsWithUnits = applyUnitsRow(columns, data[rowIndex + 1] ?? []);
+      return {
+        columns: columnsWithUnits ?? columns,
+        columnCount: cells.length,
+        delimiter,
+        headerRowCount: rowIndex + (columnsWithUnits ? 2 : 1),
+      };
     }
   }
   return null;
 }
 
 export function readTable(fileText: string): ({ status: 'read' } & Table) | TableFailure {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  // Fixed-width exports pad text with NUL, at which SQLite would cut it.
+  const text = fileText.replace(/\r\n?/g, '\n').replaceAll('\0', '');
   const header = findHeader(text);
   if (!header) return { status: 'failed', reason: 'noHeader' };
-  const { columns, columnCount, delimiter, rowIndex } = header;
+  const { columns, columnCount, delimiter, headerRowCount } = header;
 
-  const maxRowNumber = rowIndex + 1 + MAX_IMPORT_ROW_COUNT;
+  const maxRowNumber = headerRowCount + MAX_IMPORT_ROW_COUNT;
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview: maxRowNumber + 2 });
   // A stray quote joins the following rows into one cell, which would drop them unnoticed.
   if (errors[0]) return { status: 'failed', reason: 'unbalancedQuotes', rowNumber: (errors[0].row ?? 0) + 1 };
 
   const rows = data
     .map((cells, index) => ({ rowNumber: index + 1, cells, columns }))
-    .slice(rowIndex + 1)
+    .slice(headerRowCount)
     .filter(({ cells }) => hasText(cells));
   // The final line break adds one empty row.
   if (rows.length > MAX_IMPORT_ROW_COUNT || data.length > maxRowNumber + 1) {

@@ -1,0 +1,298 @@
+import { NOW } from '../../dev/seeds/builders';
+import { parseImportFile } from './csv-import';
+import { getEntryMinuteOfDay } from './entry-time';
+
+function parseLines(lines: string[], options = {}) {
+  return parseImportFile(lines.join('\n'), { now: NOW, ...options });
+}
+
+describe('exports of other apps', () => {
+  it('names a MyFitnessPal meal after its Meal cell', () => {
+    const { meals } = parseLines(['Date,Meal,Calories', '2026-10-05,Lunch,612.0', '2026-10-05,Pre-run,95.0']);
+
+    expect(meals).toMatchObject([
+      { name: 'Lunch', slot: 'lunch', kcal: 612 },
+      { name: 'Pre-run', slot: 'snack', kcal: 95 },
+    ]);
+  });
+
+  it('reads MyFitnessPal exercise', () => {
+    const result = parseLines([
+      'Date,Exercise,Type,Exercise Calories,Exercise Minutes',
+      '2026-10-05,Rowing,Cardio,310,35',
+    ]);
+
+    expect(result).toMatchObject({
+      meals: [],
+      exercises: [{ name: 'Rowing', kcal: 310, durationMinutes: 35 }],
+    });
+  });
+
+  it('reads a Cronometer serving with Carbs, not Net Carbs', () => {
+    const { meals } = parseLines([
+      'Day,Time,Group,Food Name,Amount,Energy (kcal),Net Carbs (g),Carbs (g)',
+      '2026-10-05,1:15 PM,Lunch,"Lentils, boiled",120.00 g,139.20,14.7,24.2',
+    ]);
+
+    expect(meals).toMatchObject([
+      {
+        name: 'Lentils, boiled',
+        amountG: 120,
+        kcal: 139,
+        carbG: 24.2,
+        occurredAt: Date.parse('2026-10-05T13:15+09:00'),
+      },
+    ]);
+  });
+
+  it('reads the negative energy of Cronometer exercise as positive', () => {
+    const { exercises } = parseLines([
+      'Day,Exercise,Minutes,Calories Burned',
+      '2026-10-05,Hiking,90.00,-512.40',
+    ]);
+
+    expect(exercises).toMatchObject([{ name: 'Hiking', durationMinutes: 90, kcal: 512 }]);
+  });
+
+  it('reads only the weights among Cronometer biometrics', () => {
+    const { weights } = parseLines([
+      'Day,Group,Metric,Unit,Amount',
+      '2026-10-05,,Weight,kg,61.3',
+      '2026-10-05,,Heart Rate,bpm,58',
+    ]);
+
+    expect(weights).toMatchObject([{ weightKg: 61.3 }]);
+  });
+
+  it('separates food from exercise in a Lose It! log', () => {
+    const result = parseLines([
+      'Date,Name,Type,Quantity,Units,Calories,Deleted,Sodium (mg)',
+      '10/25/2026,Burrito,Dinner,1,Each,"1,020",0,n/a',
+      '10/25/2026,Walking,Exercise,40,minutes,-150,0,n/a',
+    ]);
+
+    expect(result).toMatchObject({
+      meals: [{ name: 'Burrito', localDate: '2026-10-25', kcal: 1020, amountG: null, saltG: null }],
+      exercises: [{ name: 'Walking', durationMinutes: 40, kcal: 150 }],
+    });
+  });
+
+  it('reads a MacroFactor food log, taking the slot from the time', () => {
+    const { meals } = parseLines([
+      'Date,Time,Food Name,Serving Size,Serving Qty,Serving Weight (g),Calories (kcal),Fat (g),Carbs (g),Protein (g)',
+      '2026-10-05,18:40,Tofu,block,0.5,300,110,6.5,2.3,10.5',
+    ]);
+
+    expect(meals).toMatchObject([
+      { name: 'Tofu', slot: 'dinner', amountG: null, kcal: 110, fatG: 6.5, carbG: 2.3, proteinG: 10.5 },
+    ]);
+  });
+
+  it('converts the fat mass of Withings to a percentage', () => {
+    const { weights } = parseLines([
+      'Date,"Weight (kg)","Fat mass (kg)"',
+      '"2026-10-05 06:50:00",80.00,20.00',
+    ]);
+
+    expect(weights).toMatchObject([{ weightKg: 80, bodyFatPercent: 25 }]);
+  });
+
+  it('reads no meal from the basal metabolism of Omron', () => {
+    const result = parseLines([
+      '\uFEFF"測定日","体重(kg)","体脂肪(%)","基礎代謝(kcal)"',
+      '"2026/10/05 06:10","52.60","24.8","1180"',
+    ]);
+
+    expect(result).toMatchObject({ meals: [], weights: [{ weightKg: 52.6, bodyFatPercent: 24.8 }] });
+  });
+});
+
+describe('own spreadsheets', () => {
+  it('reads a meal, an exercise and a weight from one row', () => {
+    const result = parseLines([
+      '日付,体重（kg）,メニュー,摂取カロリー,運動,時間（分）,消費カロリー',
+      '2026/10/5,60.1,カレー,760,水泳,30,240',
+    ]);
+
+    expect(result).toMatchObject({
+      meals: [{ name: 'カレー', kcal: 760 }],
+      exercises: [{ name: '水泳', durationMinutes: 30, kcal: 240 }],
+      weights: [{ weightKg: 60.1 }],
+    });
+  });
+
+  it('reads plain Calories beside a duration as exercise', () => {
+    const result = parseLines(['Date,Name,Minutes,Calories', '2026-10-05,Yoga,45,130']);
+
+    expect(result).toMatchObject({ meals: [], exercises: [{ name: 'Yoga', kcal: 130 }] });
+  });
+
+  it('reads no meal from an exercise row without a duration', () => {
+    const result = parseLines(['Date,Name,Minutes,Calories', '2026-10-05,Yoga,,130']);
+
+    expect(result).toMatchObject({ meals: [], skippedRows: [{ reason: 'missingDuration' }] });
+  });
+
+  it('reads no body weight from the Weight of a portion', () => {
+    const result = parseLines(['Date,Food,Weight,Calories', '2026-10-05,Rice,150,234']);
+
+    expect(result).toMatchObject({ status: 'parsed', weights: [] });
+  });
+
+  it.each([
+    ['Sodium (mg)', '800', { saltG: 2.03 }],
+    ['Salt', '1.5 g', { saltG: 1.5 }],
+    ['protein_g', '１２．５', { proteinG: 12.5 }],
+    ['Fat', '0', { fatG: 0 }],
+    ['Fat', '1.2E-02', { fatG: 0.012 }],
+    ['Food', 'Tea\0\0', { name: 'Tea' }],
+    ['Fat', '-', { fatG: null }],
+  ])('reads %s = %j', (heading, cell, expected) => {
+    const { meals } = parseLines([`Date,Calories,${heading}`, `2026-10-05,300,${cell}`]);
+
+    expect(meals).toMatchObject([expected]);
+  });
+
+  it('takes units from a row below the headings', () => {
+    const { meals } = parseLines(['Date,Energy,Sodium', ',(kJ),g', '2026-10-05,2092,0.8']);
+
+    expect(meals).toMatchObject([{ kcal: 500, saltG: 2.03 }]);
+  });
+
+  it('converts kJ to kcal', () => {
+    expect(parseLines(['Date,Energy (kJ)', '2026-10-05,2092']).meals).toMatchObject([{ kcal: 500 }]);
+  });
+
+  it.each([
+    ['45', 45],
+    ['1.5 h', 90],
+    ['1:15', 75],
+    ['00:29:40', 30],
+  ])('reads the duration %s as %i minutes', (cell, durationMinutes) => {
+    const { exercises } = parseLines(['Date,Exercise,Duration,Calories', `2026-10-05,Run,${cell},300`]);
+
+    expect(exercises).toMatchObject([{ durationMinutes }]);
+  });
+
+  it('shortens a name to 60 code points', () => {
+    const { meals } = parseLines(['Date,Food,Calories', `2026-10-05,${'𩸽'.repeat(61)},200`]);
+
+    expect(meals).toMatchObject([{ name: '𩸽'.repeat(60) }]);
+  });
+});
+
+describe('spellings of one file', () => {
+  it.each([
+    ['commas', 'Date,Food,Calories,Fat\n2026-10-25,Stew,1140,30.5'],
+    ['tabs and upper case', 'DATE\tFOOD\tCALORIES\tFAT\n2026-10-25\tStew\t1140\t30.5'],
+    ['semicolons and decimal commas', 'Date;Food;Calories;Fat\n25.10.2026;Stew;1.140;30,5'],
+    ['a space as thousands separator', 'Date|Food|Calories|Fat\n25 Oct 2026|Stew|1 140,0|30,5'],
+    [
+      'a title and empty rows',
+      'My diary; autumn\n\nDate,Food,Calories,Fat\n,,,\n10/25/26,Stew,"1,140",30.5\n\n',
+    ],
+    ['mixed line endings', 'sep=;\r\nDate;Food;Calories;Fat\n2026/10/25;Stew;1140;30.5\r\n'],
+    [
+      'padded cells in another order',
+      'Fat, Calories, Food, Date\n30.5 , 1140 kcal, Stew , 2026年10月25日(日)',
+    ],
+  ])('reads %s', (_, text) => {
+    const { meals } = parseImportFile(text, { now: NOW });
+
+    expect(meals).toMatchObject([{ localDate: '2026-10-25', name: 'Stew', kcal: 1140, fatG: 30.5 }]);
+  });
+
+  it('reads three digits after the file’s decimal mark as decimals', () => {
+    const { meals } = parseLines(['Date;Calories;Fat', '2026-10-25;151,625;2,5']);
+
+    expect(meals).toMatchObject([{ kcal: 152 }]);
+  });
+});
+
+describe('times', () => {
+  it('gives a row without a time its slot’s meal time, or noon', () => {
+    const mealTimes = { breakfast: 360, lunch: 780, dinner: 1200 };
+
+    const { meals } = parseLines(['Date,Meal,Calories', '2026-10-05,Dinner,700', '2026-10-05,Snacks,90'], {
+      mealTimes,
+    });
+
+    expect(meals.map(getEntryMinuteOfDay)).toEqual([1200, 720]);
+  });
+
+  it('gives the current time to a row of today whose meal time is still to come', () => {
+    const { meals } = parseLines(['Date,Meal,Calories', '2027-01-14,Dinner,700']);
+
+    expect(meals).toMatchObject([{ occurredAt: NOW.getTime() }]);
+  });
+
+  it('keeps the date and offset of a time with a UTC offset', () => {
+    const { weights } = parseLines(['Date,Weight (kg)', '2026-10-05T22:00:00-05:00,70']);
+
+    expect(weights).toMatchObject([
+      { localDate: '2026-10-05', utcOffsetMinutes: -300, occurredAt: Date.parse('2026-10-06T03:00Z') },
+    ]);
+  });
+
+  it('places a UTC timestamp in the phone’s zone', () => {
+    const { weights } = parseLines(['Date,Weight (kg)', '2026-10-05T22:00:00.000Z,70']);
+
+    expect(weights).toMatchObject([{ localDate: '2026-10-06', utcOffsetMinutes: 540 }]);
+  });
+});
+
+describe('ambiguous files', () => {
+  it('asks for the unit of a weight that has none', () => {
+    const result = parseLines(['Date,Weight', '2026-10-05,160']);
+
+    expect(result).toMatchObject({ status: 'needsWeightUnit', sampleText: '160', weights: [] });
+  });
+
+  it('converts weights by the answered unit', () => {
+    const { weights } = parseLines(['Date,Weight', '2026-10-05,160'], { weightUnit: 'lb' });
+
+    expect(weights[0].weightKg).toBeCloseTo(72.575, 3);
+  });
+
+  it('prefers the unit in the file to the answered unit', () => {
+    const { weights } = parseLines(['Date,Weight', '2026-10-05,70 kg'], { weightUnit: 'lb' });
+
+    expect(weights).toMatchObject([{ weightKg: 70 }]);
+  });
+
+  it('asks for the order of day and month', () => {
+    const result = parseLines(['Date,Weight (kg)', '03/04/2026,70']);
+
+    expect(result).toMatchObject({
+      status: 'needsDateOrder',
+      readings: [
+        { dateOrder: 'monthFirst', localDate: '2026-03-04' },
+        { dateOrder: 'dayFirst', localDate: '2026-04-03' },
+      ],
+    });
+  });
+
+  it('reads dates in the answered order', () => {
+    const { weights } = parseLines(['Date,Weight (kg)', '03/04/2026,70'], { dateOrder: 'dayFirst' });
+
+    expect(weights).toMatchObject([{ localDate: '2026-04-03' }]);
+  });
+
+  it('takes the order from another date in the file', () => {
+    const { weights } = parseLines(['Date,Weight (kg)', '03/04/2026,70', '13/04/2026,70']);
+
+    expect(weights).toMatchObject([{ localDate: '2026-04-03' }, { localDate: '2026-04-13' }]);
+  });
+
+  it('asks when the dates in the file contradict each other', () => {
+    const result = parseLines(['Date,Weight (kg)', '13/04/2026,70', '04/14/2026,70', '03/04/2026,70']);
+
+    expect(result.status).toBe('needsDateOrder');
+  });
+
+  it('offers year first for a two-digit year under a Japanese heading', () => {
+    const result = parseLines(['日付,体重kg', '26/10/05,70']);
+
+    expect(result).toMatchObject({ readings: [{ localDate: '2026-10-05' }, { localDate: '2005-10-26' }] });
+  });
+});

@@ -1,0 +1,96 @@
+import { screen } from '@testing-library/react-native';
+import { buildMealEntry } from '../../../dev/seeds/builders';
+import {
+  createBackupFile,
+  deleteAllData,
+  openBackupScreen,
+  submitNewPassword,
+} from '../../../test/backup-actions';
+import { renderApp } from '../../../test/render-app';
+import { pressButton } from '../../../test/user-actions';
+import { countBackupRows } from '../../database/backup-tables';
+
+describe('creating a backup', () => {
+  it.each([
+    ['1234567', '1234567', 'Use at least 8 characters'],
+    ['12345678', '12345679', 'The two passwords don’t match'],
+  ])('refuses the passwords %s and %s', async (password, confirmation, message) => {
+    const { services } = await renderApp();
+    await openBackupScreen();
+
+    await submitNewPassword(password, confirmation);
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+    expect(services.fileSharer.sharedFiles).toEqual([]);
+  });
+
+  it('opens the share sheet with a dated file', async () => {
+    const { services } = await renderApp();
+
+    await createBackupFile();
+
+    expect(services.fileSharer.sharedFiles).toMatchObject([
+      { fileName: 'calorie-balance-backup-2027-01-14.json' },
+    ]);
+  });
+
+  it('shows progress while it encrypts', async () => {
+    await renderApp({ setUp: ({ services }) => services.backupCipher.suspendCalls() });
+    await openBackupScreen();
+
+    await submitNewPassword();
+
+    expect(await screen.findByRole('progressbar', { name: 'Encrypting…' })).toBeOnTheScreen();
+  });
+
+  it('shows when the last backup was created', async () => {
+    await renderApp();
+    await createBackupFile();
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('Jan 14, 2027 15:20')).toBeOnTheScreen();
+  });
+
+  it('records no backup if the share sheet fails', async () => {
+    await renderApp({ setUp: ({ services }) => services.fileSharer.failNextShare() });
+    await createBackupFile();
+
+    await pressButton('Done');
+
+    expect(await screen.findByText('No backup yet')).toBeOnTheScreen();
+  });
+});
+
+describe('deleting all data', () => {
+  it('deletes nothing if the user cancels', async () => {
+    const { database } = await renderApp({ records: { meals: [buildMealEntry()] } });
+    await openBackupScreen();
+
+    await pressButton('Delete all data');
+    await pressButton('Cancel');
+
+    expect(countBackupRows(database).mealEntries).toBe(1);
+  });
+
+  it('clears the cached files', async () => {
+    const { services } = await renderApp();
+    await createBackupFile();
+    await pressButton('Done');
+
+    await deleteAllData();
+
+    expect(services.fileSharer.cachedFileNames.size).toBe(0);
+  });
+
+  it('keeps the installation token', async () => {
+    const { services } = await renderApp({
+      setUp: ({ services }) => services.installationStore.writeToken('token-1'),
+    });
+    await openBackupScreen();
+
+    await deleteAllData();
+
+    expect(await services.installationStore.readToken()).toBe('token-1');
+  });
+});
