@@ -3,6 +3,7 @@ import { LIMITS } from '../limits';
 import { getDefaultMinuteOfDay, suggestMealSlot, type MealSlot } from '../meal-slots';
 import type { Macronutrient } from '../nutrition';
 import { roundTo } from '../rounding';
+import { convertSodiumToSaltG } from '../salt';
 import { COLUMN_SPECS, type ImportField } from './column-specs';
 import type { ImportedMeal, RowOptions } from './imported-entries';
 import { checkLimit, readNumber, readText, readUnit } from './read-cells';
@@ -10,8 +11,6 @@ import { readName } from './read-name';
 import { readRowTime } from './read-row-time';
 import { getCellText, type TableRow } from './read-table';
 import { RowError } from './skipped-row';
-
-const SALT_G_PER_SODIUM_MG = 2.54 / 1000;
 
 function readMacronutrient(row: TableRow, field: Macronutrient, options: RowOptions): number | null {
   const grams = readNumber(row, field, options);
@@ -22,9 +21,7 @@ function readSalt(row: TableRow, options: RowOptions): number | null {
   const saltG = readNumber(row, 'salt', options);
   if (saltG !== null) return checkLimit(saltG, LIMITS.saltG, 'salt');
   const sodiumMg = readNumber(row, 'sodium', options);
-  return sodiumMg === null
-    ? null
-    : checkLimit(roundTo(sodiumMg * SALT_G_PER_SODIUM_MG, 2), LIMITS.saltG, 'sodium');
+  return sodiumMg === null ? null : checkLimit(convertSodiumToSaltG(sodiumMg / 1000), LIMITS.saltG, 'sodium');
 }
 
 /** A quantity such as "4 slices" has no mass. */

@@ -38,7 +38,7 @@ export function RestorePasswordStep({
       onStepChange({ name: 'file', failure: 'unreadable' });
     }
   }
-  const submitForm = (): Promise<void> => handleSubmit(decryptBackup)();
+  const submitForm = (): void => void handleSubmit(decryptBackup)();
   const returnToFileStep = (): void => onStepChange({ name: 'file' });
 
   const footer = formState.isSubmitting ? (

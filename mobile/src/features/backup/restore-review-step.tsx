@@ -69,7 +69,7 @@ export function RestoreReviewStep({
     <Button
       label={isRestoring ? t('backup.restore.restoring') : t('backup.restore.submit')}
       isBusy={isRestoring}
-      onPress={warning === null ? startRestore : () => setIsSheetOpen(true)}
+      onPress={() => (warning === null ? void startRestore() : setIsSheetOpen(true))}
     />
   );
   return (

@@ -17,7 +17,7 @@ export function ImportScreen(): ReactElement {
   const chooseLabel = t(
     state.status === 'idle' ? 'importExport.import.chooseFile' : 'importExport.import.chooseAnotherFile',
   );
-  const chooseButton = <Button label={chooseLabel} isBusy={isPicking} onPress={chooseFile} />;
+  const chooseButton = <Button label={chooseLabel} isBusy={isPicking} onPress={() => void chooseFile()} />;
 
   switch (state.status) {
     case 'idle':

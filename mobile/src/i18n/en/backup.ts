@@ -33,13 +33,13 @@ export const backup = {
     heading: 'Bring your records back',
     message: 'Nothing changes until you’ve seen what’s in the backup and confirmed.',
     steps: {
-      file: { title: 'Choose the backup file', message: 'Its name starts with “calorie-balance-backup”' },
+      file: { title: 'Choose the backup file', message: 'From your cloud drive or downloads' },
       password: { title: 'Enter its password', message: 'The one you chose when you created it' },
       review: { title: 'Check and confirm', message: 'See its date and how many records it holds' },
     },
     chooseFile: 'Choose a file',
     chooseAnotherFile: 'Choose another file',
-    unchanged: 'Nothing on this phone has been changed.',
+    unchanged: 'Nothing has been changed',
     failures: {
       unreadable: {
         title: 'This file couldn’t be read',

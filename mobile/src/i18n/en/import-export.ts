@@ -13,7 +13,7 @@ export const importExport = {
   import: {
     section: 'Import',
     title: 'Import from a CSV file',
-    rowSubtitle: 'From another app, a scale or a spreadsheet',
+    rowSubtitle: 'From an app, scale or spreadsheet',
     heading: 'Bring your history',
     message: 'Add meals, exercise and weights from a CSV file. You’ll see a preview first.',
     sourcesTitle: 'Reads exports from',
@@ -55,7 +55,7 @@ export const importExport = {
     },
     dateOrderQuestion: {
       title: 'Which date is {{sample}}?',
-      message: 'The file’s dates can be read in more than one way.',
+      message: 'The file’s other dates will be read the same way.',
     },
     dateOrders: {
       monthFirst: 'Month, day, year',

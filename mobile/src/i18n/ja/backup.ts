@@ -36,13 +36,13 @@ export const backup: typeof english = {
     heading: '記録を引き継ぐ',
     message: '内容を確認して復元を実行するまで、データは変更されません。',
     steps: {
-      file: { title: 'ファイルを選ぶ', message: '名前は「calorie-balance-backup」で始まります' },
+      file: { title: 'ファイルを選ぶ', message: 'クラウドや端末内から選べます' },
       password: { title: 'パスワードを入力する', message: '作成時に設定したパスワードです' },
       review: { title: '内容を確認して復元する', message: '作成日時と記録の件数を表示します' },
     },
     chooseFile: 'ファイルを選択',
     chooseAnotherFile: '別のファイルを選択',
-    unchanged: 'この端末のデータは変更されていません。',
+    unchanged: 'データは変更されていません',
     failures: {
       unreadable: {
         title: 'ファイルを読み込めませんでした',

@@ -57,7 +57,7 @@ export const importExport: typeof english = {
     },
     dateOrderQuestion: {
       title: '「{{sample}}」はどの日付ですか？',
-      message: 'ファイルの日付には複数の読み方があります。',
+      message: 'ほかの日付も同じ順序で読み取ります。',
     },
     dateOrders: { monthFirst: '月・日・年の順', dayFirst: '日・月・年の順', yearFirst: '年・月・日の順' },
     entryUnit_one: '件の新しい記録',
