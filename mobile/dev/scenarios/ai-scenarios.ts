@@ -1,4 +1,4 @@
-import type { TFunction } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
 import type { Language } from '../../src/domain/settings';
 import { buildRejection } from '../fakes/fake-ai-client';
 import { getDemoExercise } from '../seeds/demo-menu';
@@ -36,11 +36,11 @@ function buildScenario(state: AiState, listSteps: Scenario['listSteps'] = listNa
   return { setUp: createAiSetUp(state), listSteps };
 }
 
-function buildReportScenario(state: AiState): Scenario {
+function buildReportScenario(state: AiState, cardTitleKey: ParseKeys): Scenario {
   return buildScenario({ setUpRecords: setUpDemo, ...state }, (t) => [
     { press: t('common.tabs.reports') },
     { press: t('ai.report.run') },
-    { scrollTo: t('ai.report.ask') },
+    { scrollTo: t(cardTitleKey) },
   ]);
 }
 
@@ -96,9 +96,12 @@ export const AI_SCENARIOS: ScenariosByName = {
     { press: t('entry.addTitle') },
     { press: t('common.entryKinds.exercise') },
   ]),
-  'ai-summary': buildReportScenario({}),
-  'ai-summary-pending': buildReportScenario({ failure: 'stalled' }),
-  'ai-summary-failed': buildReportScenario({ failure: buildRejection('provider_unavailable') }),
+  'ai-summary': buildReportScenario({}, 'ai.report.title'),
+  'ai-summary-pending': buildReportScenario({ failure: 'stalled' }, 'ai.report.pending'),
+  'ai-summary-failed': buildReportScenario(
+    { failure: buildRejection('provider_unavailable') },
+    'ai.failures.serverError.title',
+  ),
   'ai-summary-offline': buildScenario({ setUpRecords: setUpDemo, isOnline: false }, (t) => [
     { press: t('common.tabs.reports') },
     { scrollTo: t('ai.report.title') },

@@ -1,8 +1,8 @@
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button';
 import type { IconStyle } from '../../ui/icon';
-import { EqualColumns } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { StateCard } from '../../ui/state-card';
 
 export type CardAction = Pick<ComponentProps<typeof Button>, 'label' | 'onPress' | 'tone' | 'isDisabled'>;
@@ -13,17 +13,21 @@ interface AiStateCardProps extends IconStyle {
   actions: CardAction[];
 }
 
-/** A `StateCard` that screen readers announce, with its next steps side by side. */
+/** A `StateCard` that screen readers announce, with its next steps side by side where they fit. */
 export function AiStateCard({ actions, ...stateProps }: AiStateCardProps): ReactElement {
   const { title } = stateProps;
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <StateCard {...stateProps}>
-      <EqualColumns gap="sm">
+      <Row gap="sm" canWrap>
         {actions.map((action) => (
-          <Button key={action.label} tone="secondary" isCompact {...action} />
+          <View key={action.label} style={styles.action}>
+            <Button tone="secondary" isCompact {...action} />
+          </View>
         ))}
-      </EqualColumns>
+      </Row>
     </StateCard>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' } });

@@ -1,5 +1,6 @@
 import type { ReportSummary } from '@calorie-balance/contracts/summaries';
 import type { StaticScreenProps } from '@react-navigation/native';
+import { chunk } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SheetScreen } from '../../components/stack-screen';
@@ -9,6 +10,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { useLocalQuery } from '../../hooks/use-local-query';
 import { useNow } from '../../hooks/use-now';
 import { Card } from '../../ui/card';
+import { Column } from '../../ui/layout';
 import { Footnote } from '../../ui/list';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
@@ -18,6 +20,24 @@ type SentDataParams =
   { feature: 'ask'; report?: ReportSummary } | { feature: 'report'; report: ReportSummary };
 
 const FORMATS = ['list', 'json'] as const;
+
+/** A phone draws each text view into one bitmap, and the whole document is many screens high. */
+const LINES_PER_TEXT_VIEW = 50;
+
+function JsonCard({ value }: { value: object }): ReactElement {
+  const lineGroups = chunk(JSON.stringify(value, null, 4).split('\n'), LINES_PER_TEXT_VIEW);
+  return (
+    <Card>
+      <Column>
+        {lineGroups.map((lines, index) => (
+          <Text key={index} variant="label" weight="regular" isTabular>
+            {lines.join('\n')}
+          </Text>
+        ))}
+      </Column>
+    </Card>
+  );
+}
 
 export function SentDataScreen({ route }: StaticScreenProps<SentDataParams>): ReactElement {
   const { feature, report } = route.params;
@@ -38,13 +58,7 @@ export function SentDataScreen({ route }: StaticScreenProps<SentDataParams>): Re
         value={format}
         onChange={setFormat}
       />
-      {format === 'json' && (
-        <Card>
-          <Text variant="label" weight="regular" isTabular selectable>
-            {JSON.stringify({ report, summary }, null, 4)}
-          </Text>
-        </Card>
-      )}
+      {format === 'json' && <JsonCard value={{ report, summary }} />}
       {format === 'list' && report && (
         <SummarySection
           title={t(`ai.reportTitles.${report.periodSize}`) + t('common.separator') + formatDateRange(report)}

@@ -8,6 +8,7 @@ import { ListGroup, ListRow, SectionHeader } from '../../ui/list';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { ValueText } from '../../ui/value-text';
 
 const FIELDS = [
@@ -28,7 +29,8 @@ const FIELDS = [
 function TotalsRow({ title, totals }: { title: string; totals: Omit<DayTotals, 'date'> }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const minWidth = useIsLargeText() ? '50%' : '25%';
+  const usualColumnCount = useIsNarrowScreen() ? 3 : 4;
+  const minWidth = `${Math.floor(100 / (useIsLargeText() ? 2 : usualColumnCount))}%` as const;
   return (
     <Column gap="sm" style={styles.row}>
       <Text weight="semibold">{title}</Text>

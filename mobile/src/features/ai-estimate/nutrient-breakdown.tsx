@@ -2,22 +2,18 @@ import type { MealEstimate } from '@calorie-balance/contracts/estimates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { NutrientValue } from '../../components/nutrient-value';
 import { KCAL_PER_GRAM, MACRONUTRIENTS, NUTRIENTS } from '../../domain/nutrition';
 import { useFormatters } from '../../hooks/use-formatters';
-import { Dot } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
-import { RADIUS, SPACING } from '../../ui/theme';
+import { Row } from '../../ui/layout';
+import { RADIUS } from '../../ui/theme';
 import { useColors } from '../../ui/theme-context';
-import { useIsLargeText } from '../../ui/use-is-large-text';
-import { ValueText } from '../../ui/value-text';
 
 /** A bar of each macronutrient's share of the energy, above the grams of every nutrient. */
 export function NutrientBreakdown({ estimate }: { estimate: MealEstimate }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const colors = useColors();
-  const cellStyle = useIsLargeText() ? styles.wideCell : styles.cell;
   const segments = MACRONUTRIENTS.map((nutrient) => ({
     nutrient,
     kcal: estimate[`${nutrient}G`] * KCAL_PER_GRAM[nutrient],
@@ -35,20 +31,15 @@ export function NutrientBreakdown({ estimate }: { estimate: MealEstimate }): Rea
           ))}
         </Row>
       )}
-      <Row canWrap style={styles.grid}>
+      <Row canWrap gap="xs">
         {NUTRIENTS.map((nutrient) => (
-          <Column key={nutrient} accessible style={cellStyle}>
-            <Row gap="xs">
-              <Dot color={nutrient} />
-              <Text variant="caption" color="textSecondary">
-                {t(`common.metrics.${nutrient}`)}
-              </Text>
-            </Row>
-            <ValueText
-              value={formatNumber(estimate[`${nutrient}G`], nutrient === 'salt' ? 1 : 0)}
-              unit={t('common.units.g')}
-            />
-          </Column>
+          <NutrientValue
+            key={nutrient}
+            label={t(`common.metrics.${nutrient}`)}
+            color={nutrient}
+            value={formatNumber(estimate[`${nutrient}G`], nutrient === 'salt' ? 1 : 0)}
+            unit={t('common.units.g')}
+          />
         ))}
       </Row>
     </>
@@ -58,7 +49,4 @@ export function NutrientBreakdown({ estimate }: { estimate: MealEstimate }): Rea
 const styles = StyleSheet.create({
   bar: { gap: 3 },
   segment: { minWidth: 10, height: 10, borderRadius: RADIUS.pill },
-  grid: { rowGap: SPACING.sm },
-  cell: { flexGrow: 1, minWidth: '22%' },
-  wideCell: { minWidth: '50%' },
 });

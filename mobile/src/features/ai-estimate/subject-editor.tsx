@@ -10,6 +10,7 @@ import type { PhotoSource } from '../../services/photo-picker';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { RADIUS, SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 interface SubjectEditorProps {
   description: string;
@@ -27,10 +28,11 @@ export function SubjectEditor({
   onPickPhoto,
 }: SubjectEditorProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <Row gap="sm" align="flex-start">
-        <Column flex={1}>
+      <Row gap="sm" align="flex-start" canWrap={isLargeText}>
+        <Column flex={1} style={isLargeText && styles.fullWidth}>
           <PromptInput
             label={t('ai.meal.description')}
             placeholder={t(photoBase64 === undefined ? 'ai.meal.description' : 'ai.meal.photoDescription')}
@@ -74,6 +76,7 @@ export function SubjectEditor({
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { minWidth: '100%' },
   photoButtons: { gap: 6, paddingTop: 3.5 },
   photo: { width: '100%', height: 184, borderRadius: RADIUS.card },
   removeButton: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },

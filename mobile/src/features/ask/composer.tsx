@@ -11,6 +11,7 @@ import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import type { Conversation } from './use-conversation';
 import { useSuggestedQuestions } from './use-suggested-questions';
 
@@ -27,8 +28,9 @@ export function Composer({ conversation, text, onChangeText }: ComposerProps): R
   const allowanceLabel = useAllowanceLabel('long');
   const questions = useSuggestedQuestions(conversation);
   const canSend = isOnline && state.status !== 'pending' && isValidPrompt(text, MAX_MESSAGE_LENGTH);
-  const hasSuggestions =
-    isOnline && state.status === 'idle' && text === '' && messages.at(-1)?.role === 'assistant';
+  const isAwaitingQuestion = state.status === 'idle' && text === '' && messages.at(-1)?.role === 'assistant';
+  // At large text sizes the thread needs the height.
+  const hasSuggestions = !useIsLargeText() && isOnline && isAwaitingQuestion;
 
   function sendText(): void {
     Keyboard.dismiss();

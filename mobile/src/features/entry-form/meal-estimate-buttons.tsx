@@ -9,6 +9,7 @@ import { usePickPhoto } from '../../hooks/use-pick-photo';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import type { EntryFormValues } from './entry-form-values';
 
 /** `children` are further buttons at the end of the row. */
@@ -16,6 +17,7 @@ export function MealEstimateButtons({ children }: PropsWithChildren): ReactEleme
   const { t } = useTranslation();
   const navigation = useNavigation();
   const form = useFormContext<EntryFormValues>();
+  const isNarrowScreen = useIsNarrowScreen();
   const pickPhoto = usePickPhoto();
 
   function readDraft(): EstimateDraft {
@@ -34,7 +36,7 @@ export function MealEstimateButtons({ children }: PropsWithChildren): ReactEleme
       <Column flex={1}>
         <Button
           label={t('ai.estimateWithAi')}
-          icon={Sparkles}
+          icon={isNarrowScreen ? undefined : Sparkles}
           tone="secondary"
           isCompact
           onPress={() => navigation.navigate('AiEstimate', { draft: readDraft() })}

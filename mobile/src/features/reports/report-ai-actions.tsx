@@ -57,7 +57,7 @@ function AiSummaryCard({ report }: { report: ReportSummary }): ReactElement {
       ) : (
         <Column gap="md">
           <Text color="textSecondary">{t('ai.report.intro')}</Text>
-          <AiButton label={t('ai.report.run')} tone="secondary" isCompact onPress={generateSummary} />
+          <AiButton label={t('ai.report.run')} tone="neutral" isCompact onPress={generateSummary} />
           <Row gap="sm" justify="space-between" canWrap>
             <Text variant="label" weight="regular" color="textSecondary">
               {allowanceLabel}

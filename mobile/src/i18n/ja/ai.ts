@@ -24,7 +24,7 @@ export const ai: typeof english = {
     resetAtMidnight: '0時になると、また{{dailyCount}}回使えます。',
     resetAtTime: '{{time}}になると、また{{dailyCount}}回使えます。',
     seePlus: 'Plusを見る',
-    buyPoints: 'ポイントを購入',
+    buyPoints: 'ポイント購入',
   },
   failures: {
     unreachable: {
