@@ -13,11 +13,12 @@ import type { SeedRecords } from './seed-records';
 type History = Required<Pick<SeedRecords, 'meals' | 'exercises' | 'weights' | 'healthDays'>>;
 type MenuChoice = [slot: MealSlot, time: string, foodIds: [DemoFoodId, ...DemoFoodId[]]];
 
+const RANDOM_SEED = 670;
 const HISTORY_DAY_COUNT = 457;
 const FINAL_WEIGHT_KG = 68.5;
 const PLATEAU_RANGE = { startDate: addDays(TODAY, -200), endDate: addDays(TODAY, -110) };
 /** Eaten but not logged, so that the logged balance overstates the weight loss, as real logs do. */
-const UNLOGGED_KCAL = 60;
+const UNLOGGED_KCAL = 100;
 
 const EVERYDAY_CHOICES: MenuChoice[] = [
   ['breakfast', '07:30', ['nattoRice', 'nattoRice', 'toast', 'granola']],
@@ -36,7 +37,7 @@ const RESTAURANT_CHOICES: MenuChoice[] = [
 
 /** Generates the 15 months before `TODAY`, with weekends, gaps, noise and a plateau. Deterministic. */
 export function generateDemoHistory(language: Language): History {
-  const drawUniform = randomLcg(0.42);
+  const drawUniform = randomLcg(RANDOM_SEED);
   const drawNormal = randomNormal.source(drawUniform)();
   const drawAmount = (mean: number, deviation: number): number =>
     Math.round(Math.max(mean / 4, mean + deviation * drawNormal()));

@@ -19,7 +19,7 @@ export function useGoalLine(
   latestGoal: number | null,
 ): GoalLine {
   const { t } = useTranslation();
-  const { axisFactor, formatValue } = useMetricFormat(metric);
+  const { axisFactor, valueAxis, formatValue } = useMetricFormat(metric);
 
   function describeGoal(goal: number | null): string[] {
     if (goal === null) return [];
@@ -28,12 +28,18 @@ export function useGoalLine(
     ];
   }
 
+  // The balance legend has the most items, and fits on one line only without the unit.
+  const legendLabels =
+    metric === 'balance' && latestGoal !== null
+      ? [t('trends.chart.goal', { value: valueAxis.formatTick(latestGoal, 0) })]
+      : describeGoal(latestGoal);
+
   return {
     goal: {
       lines: buildStepLines(slotGoals.map((goal) => (goal === null ? null : goal * axisFactor))),
       formatValue: (axisValue) => formatValue(axisValue / axisFactor),
     },
-    goalLegend: describeGoal(latestGoal).map((label) => ({ label, color: 'text', mark: 'dashed' })),
+    goalLegend: legendLabels.map((label) => ({ label, color: 'text', mark: 'dashed' })),
     describeGoal,
   };
 }

@@ -36,7 +36,12 @@ export function useMetricFormat(metric: ChartMetric): MetricFormat {
     sleep: 1 / 60,
   };
   const axisFactor = axisFactors[metric] ?? 1;
-  const formatTick = metric === 'balance' ? formatSignedNumber : formatNumber;
+  const formatAmount = metric === 'balance' ? formatSignedNumber : formatNumber;
+
+  function formatTick(axisValue: number, tickFractionDigits: number): string {
+    const amount = formatAmount(axisValue, tickFractionDigits);
+    return metric === 'sleep' ? t('trends.chart.hourTick', { hours: amount }) : amount;
+  }
 
   function formatParts(value: number): ValuePart[] {
     if (metric === 'sleep') {
@@ -47,7 +52,7 @@ export function useMetricFormat(metric: ChartMetric): MetricFormat {
     }
     const displayUnit = metric === 'weight' ? weightUnit : unit;
     return [
-      { value: formatTick(value * axisFactor, fractionDigits), unit: t(`common.units.${displayUnit}`) },
+      { value: formatAmount(value * axisFactor, fractionDigits), unit: t(`common.units.${displayUnit}`) },
     ];
   }
 

@@ -8,7 +8,7 @@ import { calculateStatistics, METRIC_SELECTORS } from '../../domain/metrics';
 import { useHealthAccess } from '../../hooks/use-health-access';
 import { DenialNote, EmptyChart } from './card-states';
 import type { ChartCardDefinition } from './chart-cards';
-import { CoverageNote } from './views/chart-note';
+import { CoverageNote } from './views/coverage-note';
 
 export interface ChartCardProps {
   definition: ChartCardDefinition;

@@ -100,9 +100,9 @@ export function TrendsScreen(): ReactElement {
           </View>
         )}
         ListEmptyComponent={AllCardsHiddenState}
+        ListFooterComponent={AdBanner}
         contentContainerStyle={styles.list}
       />
-      <AdBanner />
     </TabScreen>
   );
 }

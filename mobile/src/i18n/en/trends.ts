@@ -26,6 +26,7 @@ export const trends = {
   chart: {
     summary: '{{title}} chart, {{period}}. {{content}}.',
     range: 'Lowest {{lowest}}, highest {{highest}}',
+    hourTick: '{{hours}} h',
     byMeal: 'by meal',
     throughDay: 'through the day',
     noValue: 'No data',

@@ -28,6 +28,7 @@ export const trends: typeof english = {
   chart: {
     summary: '{{title}}のグラフ、{{period}}。{{content}}。',
     range: '最小{{lowest}}、最大{{highest}}',
+    hourTick: '{{hours}}時間',
     byMeal: '食事別',
     throughDay: '1日の推移',
     noValue: '記録なし',

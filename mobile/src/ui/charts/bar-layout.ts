@@ -17,12 +17,14 @@ export interface BarRect extends BarSegment {
   y: number;
   width: number;
   height: number;
+  cornerRadius: number;
 }
 
 const SLOT_FILL_RATIO = 0.62;
 const MAX_BAR_WIDTH = 30;
 /** A value of 0 is data, so its bar stays visible. */
 const MIN_BAR_HEIGHT = 2;
+const MAX_CORNER_RADIUS = { single: 6, stacked: 3 };
 const SEGMENT_GAP = 1;
 const OUTLIER_RATIO = 4;
 const MIN_BAR_COUNT_FOR_OUTLIER = 4;
@@ -55,6 +57,7 @@ function layOutStack(
   const total = sumSegments(segments);
   const visibleFraction = total === 0 ? 1 : clamp(total, layout.minValue, layout.maxValue) / total;
   const baselineY = layout.scaleY(0);
+  const maxCornerRadius = MAX_CORNER_RADIUS[segments.length > 1 ? 'stacked' : 'single'];
   let endOffset = 0;
   return segments.map((segment, index) => {
     const length = Math.abs(layout.scaleY(segment.value * visibleFraction) - baselineY);
@@ -65,6 +68,7 @@ function layOutStack(
       x,
       width,
       height,
+      cornerRadius: Math.min(maxCornerRadius, width / 3, height / 2),
       y: total < 0 ? baselineY + endOffset - height : baselineY - endOffset,
     };
   });

@@ -8,7 +8,6 @@ import { PARTIAL_OPACITY } from './chart-types';
 
 const AnimatedRect = Animated.createAnimatedComponent(Rect);
 const TIMING = { duration: ANIMATION_DURATION_MS };
-const MAX_CORNER_RADIUS = 6;
 
 /** One segment of a bar. It moves to a new position and height on the UI thread. */
 export const BarMark = memo(function BarMark({
@@ -16,6 +15,7 @@ export const BarMark = memo(function BarMark({
   y,
   width,
   height,
+  cornerRadius,
   color,
   isPartial,
 }: BarRect): ReactElement {
@@ -26,7 +26,7 @@ export const BarMark = memo(function BarMark({
     <AnimatedRect
       x={x}
       width={width}
-      rx={Math.min(MAX_CORNER_RADIUS, width * 0.36, height / 2)}
+      rx={cornerRadius}
       fill={useColors()[color]}
       fillOpacity={isPartial ? PARTIAL_OPACITY : 1}
       animatedProps={animatedProps}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Line } from 'react-native-svg';
+import Svg, { G, Line } from 'react-native-svg';
 import { Column } from '../layout';
 import { useColors } from '../theme-context';
 import { EdgeLabel, GridLines, TickLabels, XAxisLabels } from './chart-axes';
@@ -34,7 +34,10 @@ function GoalLines({ layout, goal }: { layout: ChartLayout; goal: ChartGoal }): 
   return goal.lines
     .filter((points) => points.every(({ value }) => value >= layout.minValue && value <= layout.maxValue))
     .map((points, index) => (
-      <LineMark key={index} layout={layout} points={points} color="text" lineStyle="dashed" />
+      <G key={index}>
+        <LineMark layout={layout} points={points} color="surface" lineStyle="underlay" />
+        <LineMark layout={layout} points={points} color="text" lineStyle="dashed" />
+      </G>
     ));
 }
 

@@ -9,6 +9,8 @@ export const LINE_STYLES = {
   solid: { strokeWidth: 2, strokeLinecap: 'round' },
   dashed: { strokeWidth: 1.25, strokeDasharray: '3.5 3', strokeOpacity: 0.75 },
   dotted: { strokeWidth: 2.5, strokeDasharray: '0.1 5.5', strokeLinecap: 'round' },
+  /** Fills the gaps of a dashed line, so that it stays visible on a bar of a similar color. */
+  underlay: { strokeWidth: 1.25, strokeOpacity: 0.7 },
 } as const;
 
 interface MarkProps {

@@ -18,7 +18,7 @@ export interface ValueAxis {
 
 type Extent = [low: number, high: number];
 
-const TICK_COUNT = 3;
+const MIN_TICK_COUNT = 3;
 /** A goal further from the data than this many times the data's span would flatten the series. */
 const MAX_GOAL_DISTANCE_RATIO = 2;
 const PADDING_RATIO = 0.08;
@@ -50,12 +50,17 @@ export function calculateValueAxis(input: ValueAxisInput): ValueAxis {
   const startsAtZero = input.includesZero && low === 0 && !hasGoalBelow;
   const minValue = startsAtZero ? 0 : low - getPadding(hasGoalBelow);
   const maxValue = high + getPadding(input.goalValues.some((goal) => goal > high));
+  // d3 treats the count as a hint and can return fewer ticks.
+  const tickCount =
+    listTicks(minValue, maxValue, MIN_TICK_COUNT).length < MIN_TICK_COUNT
+      ? MIN_TICK_COUNT + 2
+      : MIN_TICK_COUNT;
 
   return {
     minValue,
     maxValue,
-    ticks: listTicks(minValue, maxValue, TICK_COUNT),
-    fractionDigits: Math.max(0, -Math.floor(Math.log10(tickStep(minValue, maxValue, TICK_COUNT)))),
+    ticks: listTicks(minValue, maxValue, tickCount),
+    fractionDigits: Math.max(0, -Math.floor(Math.log10(tickStep(minValue, maxValue, tickCount)))),
     distantGoal: input.goalValues.findLast((goal) => goal < minValue || goal > maxValue) ?? null,
   };
 }

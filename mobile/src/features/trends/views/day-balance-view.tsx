@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../../../components/analysis/card-texts';
 import { BALANCE_COLORS, getBalanceColor } from '../../../components/charts/balance-chart';
 import { useGoalLine } from '../../../components/charts/use-goal-line';
 import { useMetricFormat } from '../../../components/charts/use-metric-format';
@@ -11,7 +12,6 @@ import { useLocalQuery } from '../../../hooks/use-local-query';
 import { useNow } from '../../../hooks/use-now';
 import type { ChartPoint, LegendItem, TooltipContent } from '../../../ui/charts/chart-types';
 import { LineChart, type LineMarker } from '../../../ui/charts/line-chart';
-import { ChartNote } from './chart-note';
 import { Headline } from './headline';
 import { convertMinuteToX, useClockAxis } from './use-clock-axis';
 import type { DayViewProps } from './view-props';
@@ -87,7 +87,7 @@ export function DayBalanceView({ summary, value }: DayViewProps): ReactElement {
           ...goalLegend,
         ]}
       />
-      <ChartNote>{t('trends.balance.evenExpenditure')}</ChartNote>
+      <Caption>{t('trends.balance.evenExpenditure')}</Caption>
     </>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../../../components/analysis/card-texts';
 import type { BarBreakdown } from '../../../components/charts/metric-bar-chart';
 import { useGoalLine } from '../../../components/charts/use-goal-line';
 import { useMetricFormat } from '../../../components/charts/use-metric-format';
 import { METRIC_STYLES } from '../../../components/icon-styles';
 import { GOAL_SELECTORS } from '../../../domain/chart-series';
 import { GoalBar } from '../../../ui/charts/goal-bar';
-import { ChartNote } from './chart-note';
 import { DayHeadline } from './day-headline';
 import type { DayViewProps } from './view-props';
 
@@ -31,7 +31,7 @@ export function GoalBarView({
         valueAxis={valueAxis}
         legend={[...(breakdown?.legend ?? [{ label, color }]), ...goalLegend]}
       />
-      {breakdown && <ChartNote>{breakdown.describeDays([summary])}</ChartNote>}
+      {breakdown && <Caption>{breakdown.describeDays([summary])}</Caption>}
     </>
   );
 }

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GOAL_SELECTORS, type ChartMetric } from '../../../domain/chart-series';
-import { listCountedDays, METRIC_SELECTORS } from '../../../domain/metrics';
+import { countGoalDays } from '../../../domain/report';
 import { Headline } from './headline';
 import type { PeriodViewProps } from './view-props';
-
-/** These come from logged meals. The other metrics are measured, and their goal is a minimum. */
-const MEAL_METRICS: ChartMetric[] = ['balance', 'intake', 'salt'];
 
 /** A period's daily average or total, or "Today so far" if only today has a value. */
 export function StatisticsHeadline({ metric, data, statistics, config }: PeriodViewProps): ReactElement {
@@ -15,17 +11,11 @@ export function StatisticsHeadline({ metric, data, statistics, config }: PeriodV
   if (isTodayOnly) return <Headline metric={metric} value={total} context={t('trends.todaySoFar')} />;
 
   function describeDays(): string {
-    if (MEAL_METRICS.includes(metric)) {
-      return t('trends.loggedDays', {
-        logged: dayCount,
-        count: data.summaries.filter(({ isToday }) => !isToday).length,
-      });
+    if (metric === 'expenditure' || metric === 'steps' || metric === 'sleep' || metric === 'water') {
+      return t('trends.goalDays', { met: countGoalDays(data.summaries, metric), count: dayCount });
     }
-    const selectValue = METRIC_SELECTORS[metric];
-    const goalDays = listCountedDays(data.summaries, selectValue).filter(
-      (day) => (selectValue(day) ?? 0) >= (GOAL_SELECTORS[metric](day.goals) ?? Infinity),
-    );
-    return t('trends.goalDays', { met: goalDays.length, count: dayCount });
+    const completedDayCount = data.summaries.filter(({ isToday }) => !isToday).length;
+    return t('trends.loggedDays', { logged: dayCount, count: completedDayCount });
   }
 
   return config.isCumulative ? (

@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { NO_OVERLAY, type ChartOverlay } from '../../../components/charts/chart-overlay';
 import { useMetricFormat } from '../../../components/charts/use-metric-format';
+import { listDailySummaries } from '../../../database/daily-summaries';
 import { resolveAverageRange } from '../../../domain/card-configs';
 import type { Bucket } from '../../../domain/chart-buckets';
 import type { DailySummary } from '../../../domain/daily-summary';
+import { getLocalDate, type DateRange } from '../../../domain/local-date';
 import { calculateStatistics, METRIC_SELECTORS } from '../../../domain/metrics';
 import { getLeadingRange, listMovingWindows } from '../../../domain/moving-average';
 import { useHasPlus } from '../../../hooks/use-account';
-import { useDailySummaries } from '../../../hooks/use-daily-summaries';
 import { useFormatters } from '../../../hooks/use-formatters';
-import { useToday } from '../../../hooks/use-now';
+import { useLocalQuery } from '../../../hooks/use-local-query';
+import { useNow, useToday } from '../../../hooks/use-now';
 import { buildLevelLines, buildMovingAverageLines, type AverageFunction } from './overlay-lines';
 import type { PeriodViewProps } from './view-props';
 
@@ -18,6 +20,15 @@ interface Averaging {
   averageFunctions: AverageFunction[];
   /** Returns null if `days` have no value. */
   formatAverage: (days: readonly DailySummary[]) => string | null;
+}
+
+/** Reads nothing if `dateRange` is null. */
+function useOverlaySummaries(dateRange: DateRange | null): DailySummary[] {
+  const now = useNow();
+  const timeKey = dateRange?.endDate === getLocalDate(now) ? now : null;
+  return useLocalQuery(['overlaySummaries', dateRange, timeKey], (database) =>
+    dateRange ? listDailySummaries(database, dateRange, now) : [],
+  );
 }
 
 /** Returns the overlay that the card's menu selects. Without Plus there is none, whatever is stored. */
@@ -29,7 +40,8 @@ export function useChartOverlay(
   const { formatDateRange } = useFormatters();
   const kind = useHasPlus() ? config.overlay : 'none';
   const averageRange = resolveAverageRange(config, useToday());
-  const summaries = useDailySummaries(kind === 'rangeAverage' ? averageRange : getLeadingRange(data.period));
+  const dateRanges = { none: null, movingAverage: getLeadingRange(data.period), rangeAverage: averageRange };
+  const summaries = useOverlaySummaries(dateRanges[kind]);
   if (kind === 'none') return NO_OVERLAY;
 
   if (kind === 'rangeAverage') {

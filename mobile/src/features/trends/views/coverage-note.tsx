@@ -1,19 +1,11 @@
 import { minBy } from 'es-toolkit/array';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../../../components/analysis/card-texts';
 import type { DailySummary } from '../../../domain/daily-summary';
 import { calculateNutrientCoverage } from '../../../domain/nutrient-coverage';
 import type { Nutrient } from '../../../domain/nutrition';
 import { useFormatters } from '../../../hooks/use-formatters';
-import { Text } from '../../../ui/text';
-
-export function ChartNote({ children }: PropsWithChildren): ReactElement {
-  return (
-    <Text variant="caption" weight="regular" color="textSecondary">
-      {children}
-    </Text>
-  );
-}
 
 interface CoverageNoteProps {
   summaries: readonly DailySummary[];
@@ -30,11 +22,11 @@ export function CoverageNote({ summaries, nutrients }: CoverageNoteProps): React
   );
   if (!coverage || coverage.coveredMealCount === coverage.mealCount) return null;
   return (
-    <ChartNote>
+    <Caption>
       {t('trends.coverage', {
         covered: formatNumber(coverage.coveredMealCount),
         total: formatNumber(coverage.mealCount),
       })}
-    </ChartNote>
+    </Caption>
   );
 }
