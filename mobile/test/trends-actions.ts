@@ -20,9 +20,9 @@ export function showOnlyCard(
 /** Steps through a chart as a screen reader does, and returns what is read for the item at `itemIndex`. */
 export async function inspectChart(name: RegExp, itemIndex: number) {
   for (let index = 0; index <= itemIndex; index++) {
-    await fireEvent(await screen.findByRole('slider', { name }), 'accessibilityAction', {
+    await fireEvent(await screen.findByRole('adjustable', { name }), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
   }
-  return screen.getByRole('slider', { name }).props['aria-valuetext'];
+  return screen.getByRole('adjustable', { name }).props['aria-valuetext'];
 }

@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { IconButton } from '../ui/icon-button';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import { COMPACT_MAX_FONT_SCALE } from '../ui/theme';
+import { useIsLargeText } from '../ui/use-is-large-text';
 
 interface PeriodControlProps {
   period: Period;
@@ -54,8 +56,11 @@ export function PeriodPager({ period, onChange }: PeriodControlProps): ReactElem
 export function TodayChip({ period, onChange }: PeriodControlProps): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   if (period.endDate >= today) return null;
-  return <Chip label={t('common.today')} onPress={() => onChange(getPeriod(period.size, today))} />;
+  const buttonProps = { label: t('common.today'), onPress: () => onChange(getPeriod(period.size, today)) };
+  // At large text sizes the label would leave no room for the screen's title.
+  return isLargeText ? <IconButton icon={CalendarCheck} {...buttonProps} /> : <Chip {...buttonProps} />;
 }
 
 const styles = StyleSheet.create({ pager: { marginHorizontal: -6 }, label: { flex: 1 } });

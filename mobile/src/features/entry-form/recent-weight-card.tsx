@@ -12,7 +12,7 @@ import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 
 const DAY_COUNT = 30;
-const LABELED_DAY_INDEXES = [2, 11, 20, 29];
+const LABELED_DAY_INDEXES = [3, 16, 29];
 
 /** The last 30 days of weight. It is hidden if they have no reading. */
 export function RecentWeightCard(): ReactElement | null {

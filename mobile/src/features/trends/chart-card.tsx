@@ -27,11 +27,13 @@ export function ChartCard(props: ChartCardProps): ReactElement {
   const {
     definition,
     config,
-    data: { period },
+    data: { period, summaries },
   } = props;
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const heading = getCardHeading(t, config.cardId);
+  const hasRunningTotal =
+    config.cardId === 'balance' && period.size !== 'day' && summaries.some(({ isLogged }) => isLogged);
 
   function renderCard(buttons?: ReactNode): ReactElement {
     return (
@@ -44,7 +46,7 @@ export function ChartCard(props: ChartCardProps): ReactElement {
 
   return renderCard(
     <>
-      {config.cardId === 'balance' && period.size !== 'day' && <RunningTotalButton config={config} />}
+      {hasRunningTotal && <RunningTotalButton config={config} />}
       <CardHeaderButton
         icon={Ellipsis}
         label={t('trends.menu.open', { title: heading.title })}

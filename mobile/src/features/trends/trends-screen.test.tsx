@@ -129,7 +129,7 @@ describe('values', () => {
       goals: [buildGoals({ targetWeightKg: convertToKg(150, 'lb') })],
       weights: [buildWeightEntry({ weightKg: convertToKg(152, 'lb') })],
     });
-    const chart = await screen.findByRole('slider', { name: /^Weight chart/ });
+    const chart = await screen.findByRole('adjustable', { name: /^Weight chart/ });
 
     const [lowestTickLabel] = screen.getAllByText(/^15\d$/, { includeHiddenElements: true });
     const [lowestGridLine] = chart.queryAll(({ type }) => type === 'RNSVGLine');

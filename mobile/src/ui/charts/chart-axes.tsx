@@ -9,9 +9,9 @@ import type { ChartLayout, XAxis } from './chart-types';
 import { MAX_AXIS_FONT_SCALE } from './use-chart-layout';
 
 const LABEL_HEIGHT = 18;
-const X_LABEL_WIDTH = 56;
+const X_LABEL_WIDTH = 72;
 /** How far the box of an x label may reach into the card's padding. */
-const MAX_X_LABEL_OVERHANG = 24;
+const MAX_X_LABEL_OVERHANG = 28;
 
 interface AxisLabelProps {
   text: string;

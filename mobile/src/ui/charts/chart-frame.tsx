@@ -71,7 +71,8 @@ export function ChartFrame(props: ChartFrameProps): ReactElement {
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS derives the adjustable trait from this role only, not from role="slider".
+          accessibilityRole="adjustable"
           aria-label={summary}
           aria-valuemin={0}
           aria-valuemax={positions.length}

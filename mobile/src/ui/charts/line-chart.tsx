@@ -77,8 +77,10 @@ export function LineChart(props: LineChartProps): ReactElement {
     >
       {(layout) => (
         <>
-          <AreaMark layout={layout} points={points} fill={signColors ?? color} />
-          <LineMark layout={layout} points={partialPoints} color={color} lineStyle="dotted" />
+          {points.length > 1 && <AreaMark layout={layout} points={points} fill={signColors ?? color} />}
+          {partialPoints.length > 1 && (
+            <LineMark layout={layout} points={partialPoints} color={color} lineStyle="dotted" />
+          )}
           {overlayLines.map((linePoints, index) => (
             <LineMark key={index} layout={layout} points={linePoints} color="text" />
           ))}

@@ -18,7 +18,8 @@ export interface ValueAxis {
 
 type Extent = [low: number, high: number];
 
-const MIN_TICK_COUNT = 3;
+const USUAL_TICK_COUNT = 3;
+const MAX_TICK_COUNT = 5;
 /** A goal further from the data than this many times the data's span would flatten the series. */
 const MAX_GOAL_DISTANCE_RATIO = 2;
 const PADDING_RATIO = 0.08;
@@ -32,6 +33,14 @@ function getDataExtent({ values, minSpan, includesZero }: ValueAxisInput): Exten
   if (includesZero && low === 0) return [0, high + missingSpan];
   if (includesZero && high === 0) return [low - missingSpan, 0];
   return [low - missingSpan / 2, high + missingSpan / 2];
+}
+
+/** d3 treats the count as a hint. If it gives too few ticks, a finer step is used unless that crowds the axis. */
+function chooseTickCount(minValue: number, maxValue: number): number {
+  const countTicks = (hint: number): number => listTicks(minValue, maxValue, hint).length;
+  const needsFinerStep =
+    countTicks(USUAL_TICK_COUNT) < USUAL_TICK_COUNT && countTicks(MAX_TICK_COUNT) <= MAX_TICK_COUNT;
+  return needsFinerStep ? MAX_TICK_COUNT : USUAL_TICK_COUNT;
 }
 
 /** Returns an axis with round ticks that covers `values` and the goals near them. */
@@ -50,11 +59,7 @@ export function calculateValueAxis(input: ValueAxisInput): ValueAxis {
   const startsAtZero = input.includesZero && low === 0 && !hasGoalBelow;
   const minValue = startsAtZero ? 0 : low - getPadding(hasGoalBelow);
   const maxValue = high + getPadding(input.goalValues.some((goal) => goal > high));
-  // d3 treats the count as a hint and can return fewer ticks.
-  const tickCount =
-    listTicks(minValue, maxValue, MIN_TICK_COUNT).length < MIN_TICK_COUNT
-      ? MIN_TICK_COUNT + 2
-      : MIN_TICK_COUNT;
+  const tickCount = chooseTickCount(minValue, maxValue);
 
   return {
     minValue,
