@@ -5,14 +5,22 @@ import { getPeriod } from '../../../domain/period';
 import { useToday } from '../../../hooks/use-now';
 import { Badge } from '../../../ui/badge';
 import type { IconStyle } from '../../../ui/icon';
+import { Row } from '../../../ui/layout';
+import { useIsLargeText } from '../../../ui/use-is-large-text';
 
 /** A card that is labelled as an estimate. It describes today, whichever period is selected. */
-export function EstimateCard(
-  props: PropsWithChildren<{ title: string; iconStyle: IconStyle }>,
-): ReactElement {
+export function EstimateCard({
+  children,
+  ...headerProps
+}: PropsWithChildren<{ title: string; iconStyle: IconStyle }>): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const period = getPeriod('day', useToday());
+  const badge = <Badge label={t('common.estimate')} tone="plus" />;
   return (
-    <ShareableCard {...props} period={period} badge={<Badge label={t('common.estimate')} tone="plus" />} />
+    <ShareableCard {...headerProps} period={period} badge={!isLargeText && badge}>
+      {isLargeText && <Row>{badge}</Row>}
+      {children}
+    </ShareableCard>
   );
 }
