@@ -122,6 +122,6 @@ it('clears the widget and the notifications when there is no profile', async () 
   expect(context.homeWidget.getVisibleSnapshot()).toMatchObject({
     balanceText: '–',
     remainingText: '',
-    headline: 'Open the app to start',
+    headline: 'Open the app',
   });
 });

@@ -1,15 +1,17 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { TODAY } from '../../dev/seeds/builders';
+import { addMeal } from '../../test/entry-actions';
 import { buildHealthSample } from '../../test/health-test-context';
 import { renderApp } from '../../test/render-app';
 import { pressButton } from '../../test/user-actions';
+import { healthSyncStates } from '../database/schema';
 
 /** Launches with 300 ml of water in the health store, and waits for that sync. */
 async function renderSyncedApp() {
   const app = await renderApp({
     setUp: ({ services }) => services.healthStore.setRecords({ water: [{ localDate: TODAY, value: 300 }] }),
   });
-  await screen.findByText('300 ml');
+  await screen.findByText('300 / 2,000 ml');
   return app;
 }
 
@@ -19,7 +21,7 @@ it('syncs when the app returns to the foreground', async () => {
 
   await act(async () => services.device.enterForeground());
 
-  expect(await screen.findByText('550 ml')).toBeOnTheScreen();
+  expect(await screen.findByText('550 / 2,000 ml')).toBeOnTheScreen();
 });
 
 it('syncs when Home is pulled down', async () => {
@@ -30,6 +32,24 @@ it('syncs when Home is pulled down', async () => {
   await act(async () => void scrollView?.props.refreshControl.props.onRefresh());
 
   expect(await screen.findByText('68.4 kg')).toBeOnTheScreen();
+});
+
+it('syncs after a write that has emptied the sync states, as a restore does', async () => {
+  const { services, database } = await renderSyncedApp();
+  services.healthStore.setRecords({ water: [{ localDate: TODAY, value: 550 }] });
+  database.delete(healthSyncStates).run();
+
+  await addMeal('Rice bowl', '650');
+
+  expect(await screen.findByText('550 / 2,000 ml')).toBeOnTheScreen();
+});
+
+it('updates the widget after a meal is saved', async () => {
+  const { services } = await renderSyncedApp();
+
+  await addMeal('Rice bowl', '650');
+
+  await waitFor(() => expect(services.homeWidget.getVisibleSnapshot()?.headline).toBe('1,350 kcal left'));
 });
 
 it('recovers from a failed sync through "Try again"', async () => {

@@ -38,9 +38,16 @@ function BalanceWidget({ snapshot, themes }: WidgetProps, environment: WidgetEnv
   }
 
   /** The toolkit has no arc, so one is drawn as short capsules that are rotated around the center. */
-  function renderArc(radius: number, fraction: number, color: string): ReactElement {
-    const segmentCount = Math.ceil((fraction * SWEEP_DEGREES) / SEGMENT_DEGREES);
-    const stepDegrees = (fraction * SWEEP_DEGREES) / segmentCount;
+  function renderArc(
+    radius: number,
+    startFraction: number,
+    endFraction: number,
+    color: string,
+  ): ReactElement {
+    const startDegrees = (startFraction - 0.5) * SWEEP_DEGREES;
+    const arcDegrees = (endFraction - startFraction) * SWEEP_DEGREES;
+    const segmentCount = Math.ceil(arcDegrees / SEGMENT_DEGREES);
+    const stepDegrees = arcDegrees / segmentCount;
     const segments = Array.from({ length: segmentCount }, (_, index) => (
       <Capsule
         key={index}
@@ -49,7 +56,7 @@ function BalanceWidget({ snapshot, themes }: WidgetProps, environment: WidgetEnv
           foregroundStyle(color),
           frame({ width: (radius * stepDegrees * Math.PI) / 180 + ARC_THICKNESS, height: ARC_THICKNESS }),
           offset({ y: -radius }),
-          rotationEffect((index + 0.5) * stepDegrees - SWEEP_DEGREES / 2),
+          rotationEffect(startDegrees + (index + 0.5) * stepDegrees),
         ]}
       />
     ));
@@ -60,15 +67,19 @@ function BalanceWidget({ snapshot, themes }: WidgetProps, environment: WidgetEnv
     const height = width * 0.7;
     const outerRadius = (width - ARC_THICKNESS) / 2;
     const innerRadius = outerRadius - ARC_THICKNESS - ARC_GAP;
-    const hasActiveEnergy = snapshot.expenditureFraction > snapshot.restingFraction;
     return (
       <ZStack modifiers={[frame({ width, height })]}>
         <ZStack modifiers={[offset({ y: (width - height) / 2 })]}>
-          {renderArc(outerRadius, hasTracks ? 1 : 0, colors.surfaceMuted)}
-          {renderArc(innerRadius, hasTracks ? 1 : 0, colors.surfaceMuted)}
-          {renderArc(outerRadius, hasActiveEnergy ? snapshot.expenditureFraction : 0, colors.activeEnergy)}
-          {renderArc(outerRadius, snapshot.restingFraction, colors.expenditure)}
-          {renderArc(innerRadius, snapshot.intakeFraction, colors.intake)}
+          {hasTracks && renderArc(outerRadius, snapshot.expenditureFraction, 1, colors.surfaceMuted)}
+          {hasTracks && renderArc(innerRadius, snapshot.intakeFraction, 1, colors.surfaceMuted)}
+          {renderArc(
+            outerRadius,
+            snapshot.restingFraction,
+            snapshot.expenditureFraction,
+            colors.activeEnergy,
+          )}
+          {renderArc(outerRadius, 0, snapshot.restingFraction, colors.expenditure)}
+          {renderArc(innerRadius, 0, snapshot.intakeFraction, colors.intake)}
         </ZStack>
         <VStack spacing={-2} modifiers={[frame({ width: innerRadius * 1.55 }), offset({ y: height * 0.22 })]}>
           {renderText(snapshot.balanceLabel, 10, 'label')}

@@ -30,7 +30,12 @@ function MetricValue({ metric, value, goal }: MetricValueProps): ReactElement {
         />
       );
     case 'water':
-      return <ValueText value={formatNumber(value)} unit={t('common.units.ml')} />;
+      return (
+        <ValueText
+          value={formatNumber(value)}
+          unit={t('health.home.waterGoal', { volume: formatNumber(goal) })}
+        />
+      );
     case 'sleep':
       return (
         <CompoundValueText

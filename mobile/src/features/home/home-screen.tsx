@@ -62,8 +62,9 @@ export function HomeScreen(): ReactElement {
     >
       {overview.isFirstRun ? <FirstRunCard /> : <BalanceCard summary={overview.summary} />}
       <HealthDenialNote metrics={['activeEnergy', 'restingEnergy']} />
+      {overview.isFirstRun && <MetricCards overview={overview} />}
       <DailyGuideCard overview={overview} nextMealAction={<UsualMealRow overview={overview} />} />
-      <MetricCards overview={overview} />
+      {!overview.isFirstRun && <MetricCards overview={overview} />}
     </TabScreen>
   );
 }

@@ -86,7 +86,8 @@ export function HealthStepScreen(): ReactElement {
         )
       }
     >
-      {availability === 'available' ? <RequestedData /> : <HealthStatusCard status={availability} />}
+      {availability !== 'available' && <HealthStatusCard status={availability} />}
+      {availability !== 'unsupported' && <RequestedData />}
     </OnboardingStep>
   );
 }

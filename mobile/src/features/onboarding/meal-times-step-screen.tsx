@@ -10,6 +10,7 @@ import { useSettings } from '../../hooks/use-settings';
 import { Button } from '../../ui/button';
 import { Footnote } from '../../ui/list';
 import { OnboardingStep } from './onboarding-step';
+import { ReminderPreview } from './reminder-preview';
 import { useFinishOnboarding } from './use-finish-onboarding';
 
 export function MealTimesStepScreen(): ReactElement {
@@ -42,6 +43,7 @@ export function MealTimesStepScreen(): ReactElement {
       {areRemindersEnabled && Platform.OS === 'android' && (
         <Footnote>{t('reminders.exactAlarmNote')}</Footnote>
       )}
+      {areRemindersEnabled && <ReminderPreview />}
     </OnboardingStep>
   );
 }

@@ -17,7 +17,7 @@ export const health = {
   readOnlyNote: 'The app only reads from {{store}}. It never adds or changes anything there.',
   onboarding: {
     title: 'Fill in your burn',
-    subtitle: 'Connect {{store}}, and what you burn is counted for you.',
+    subtitle: 'With {{store}}, what you burn is counted for you.',
     energy: { title: 'Calories burned', message: 'Active and resting energy' },
     body: { title: 'Weight and body fat', message: 'From your scale or other apps' },
     skip: 'Not now',
@@ -27,6 +27,7 @@ export const health = {
     noData: { steps: 'No steps yet', sleep: 'No sleep data', water: 'No water yet' },
     source: 'From {{store}}',
     stepGoal: '/\u00A0{{steps}}',
+    waterGoal: '/\u00A0{{volume}}\u00A0ml',
     trendsHint: 'Opens Trends',
   },
   syncing: 'Syncing…',
@@ -40,7 +41,7 @@ export const health = {
     },
     notConnected: {
       title: 'Not connected',
-      message: 'What you burn is estimated. Connect {{store}} to use what your phone or watch measures.',
+      message: 'What you burn is estimated. {{store}} can supply what your phone or watch measures.',
       action: 'Connect',
     },
     noData: {
@@ -55,8 +56,7 @@ export const health = {
     },
     updateRequired: {
       title: 'Install or update Health Connect',
-      message:
-        'Health Connect is missing or out of date on this phone. Until then, what you burn is estimated.',
+      message: 'It’s missing or out of date on this phone, so what you burn is estimated.',
       action: 'Open Google Play',
     },
     unsupported: {
@@ -69,8 +69,8 @@ export const health = {
     requestMissing: 'Allow the missing data',
     open: 'Manage in {{store}}',
     paths: {
-      healthKit: 'Tap your picture, then Apps, then Calorie Balance',
-      healthConnect: 'Tap App permissions, then Calorie Balance',
+      healthKit: 'Profile › Apps › Calorie Balance',
+      healthConnect: 'App permissions › Calorie Balance',
     },
   },
 };

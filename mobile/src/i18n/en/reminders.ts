@@ -1,6 +1,7 @@
 export const reminders = {
   title: 'Meal reminders',
   subtitle: 'The calories left, {{minutes}} minutes before each meal',
+  preview: 'What you’ll see',
   note: 'A meal you’ve already logged gets no reminder.',
   exactAlarmNote: 'Your phone may also ask about “Alarms & reminders”. Allow it to get reminders on time.',
   requestFailed: 'Couldn’t ask for permission. Allow notifications in your phone’s settings.',

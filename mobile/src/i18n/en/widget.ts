@@ -4,5 +4,5 @@ export const widget = {
   estimatedExpenditure: 'Burned (est.)',
   updated: 'Updated {{time}}',
   nothingLogged: 'Nothing logged yet',
-  setUp: 'Open the app to start',
+  setUp: 'Open the app',
 };

@@ -19,7 +19,7 @@ export const health: typeof english = {
   readOnlyNote: '{{store}}のデータは読み取るだけで、追加や変更は行いません。',
   onboarding: {
     title: '消費を自動で記録',
-    subtitle: '{{store}}と連携すると、消費カロリーが自動で入ります。',
+    subtitle: '{{store}}と連携すると、\n消費カロリーが自動で入ります。',
     energy: { title: '消費カロリー', message: '活動時と安静時のエネルギー' },
     body: { title: '体重と体脂肪率', message: '体重計やほかのアプリの記録' },
     skip: 'あとで',
@@ -29,6 +29,7 @@ export const health: typeof english = {
     noData: { steps: 'データなし', sleep: 'データなし', water: 'データなし' },
     source: '{{store}}から',
     stepGoal: '/\u00A0{{steps}}',
+    waterGoal: '/\u00A0{{volume}}\u00A0ml',
     trendsHint: 'トレンドを開きます',
   },
   syncing: '同期中…',
@@ -70,8 +71,8 @@ export const health: typeof english = {
     requestMissing: '未許可のデータを許可',
     open: '{{store}}で許可を管理',
     paths: {
-      healthKit: 'プロフィール写真 →「アプリ」→「カロリー収支」',
-      healthConnect: '「アプリの権限」→「カロリー収支」',
+      healthKit: 'プロフィール › アプリ › カロリー収支',
+      healthConnect: 'アプリの権限 › カロリー収支',
     },
   },
 };

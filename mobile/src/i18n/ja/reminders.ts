@@ -3,6 +3,7 @@ import type { reminders as english } from '../en/reminders';
 export const reminders: typeof english = {
   title: '食事のリマインダー',
   subtitle: '食事の{{minutes}}分前に、残りのカロリーをお知らせ',
+  preview: '届く通知の例',
   note: '記録済みの食事は通知しません。',
   exactAlarmNote:
     '「アラームとリマインダー」の設定が開いた場合は、時間どおりに通知するため許可してください。',
