@@ -32,7 +32,7 @@ async function createCountingUser(page: Page) {
 test('the usual meal takes 1 action', async ({ page }) => {
   const user = await createCountingUser(page);
 
-  await user.tapButton(/^Log your usual meal/);
+  await user.tapButton(/^Your usual/);
 
   await user.expectEatenOnHome('1,645');
   expect(user.getActionCount()).toBe(1);

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import {
   CATALOG_SOURCES,
   decodeSourceFood,
@@ -31,7 +32,7 @@ export interface FoodSearchIndex {
 
 const MAX_RESULT_COUNT = 40;
 /** The tables list their most general foods first, so later matches are not worth ranking. */
-const MAX_CANDIDATE_COUNT = 200;
+const MAX_CANDIDATE_COUNT = 100;
 
 function normalizeWords(text: string): string {
   return normalizeSearchText(text)
@@ -60,19 +61,17 @@ export function createFoodSearchIndex({ everydayFoods, tables }: FoodCatalogData
 
 /** Lists the entries that contain every word of `phrase`, best match first. */
 function listMatches<Entry extends { searchText: string }>(entries: Entry[], phrase: string): Entry[] {
-  const [longestWord = '', ...otherWords] = phrase
-    .split(' ')
-    .sort((first, second) => second.length - first.length);
+  // The longest word usually leaves the fewest candidates for the other words.
+  const words = uniq(phrase.split(' ')).sort((first, second) => second.length - first.length);
+  let candidates = entries;
+  for (const word of words) candidates = candidates.filter((entry) => entry.searchText.includes(word));
+
   // In rank order: a whole name, its first words, its start, the start of a later word, anywhere.
   const patterns = [`\n${phrase}\n`, `\n${phrase} `, `\n${phrase}`, ` ${phrase}`, ''];
   const matchesByRank = patterns.map((): Entry[] => []);
-  let candidateCount = 0;
-  for (const entry of entries) {
-    if (!entry.searchText.includes(longestWord)) continue;
+  for (const entry of candidates.slice(0, MAX_CANDIDATE_COUNT)) {
     const lines = `\n${entry.searchText}\n`;
-    if (!otherWords.every((word) => lines.includes(word))) continue;
     matchesByRank[patterns.findIndex((pattern) => lines.includes(pattern))]?.push(entry);
-    if (++candidateCount === MAX_CANDIDATE_COUNT) break;
   }
   return matchesByRank.flat();
 }

@@ -16,7 +16,7 @@ async function openHomeAfterTwoDays(meal: Partial<MealEntry>) {
 it('logs the next slot’s usual meal with one tap', async () => {
   const listTodaysMeals = await openHomeAfterTwoDays({ slot: 'breakfast', name: 'Toast', kcal: 180 });
 
-  await pressButton('Log your usual meal: Toast, 180 kcal');
+  await pressButton(/^Your usual · 180 kcal/);
 
   await screen.findByRole('button', { name: /Eaten 180,/ });
   expect(listTodaysMeals()).toMatchObject([{ slot: 'breakfast', name: 'Toast', kcal: 180 }]);
@@ -24,7 +24,7 @@ it('logs the next slot’s usual meal with one tap', async () => {
 
 it('removes the usual meal through Undo', async () => {
   const listTodaysMeals = await openHomeAfterTwoDays({ slot: 'breakfast' });
-  await pressButton(/^Log your usual meal/);
+  await pressButton(/^Your usual/);
 
   await pressButton('Undo');
 
@@ -37,5 +37,5 @@ it.each([
 ] as const)('does not offer %s', async (_, meal) => {
   await openHomeAfterTwoDays(meal);
 
-  expect(screen.queryByRole('button', { name: /^Log your usual meal/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Your usual/ })).toBeNull();
 });

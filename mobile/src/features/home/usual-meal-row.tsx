@@ -40,7 +40,7 @@ export function UsualMealRow({ overview }: { overview: TodayOverview }): ReactEl
   const kcal = formatNumber(sumBy(meal, (entry) => entry.kcal));
   return (
     <Touchable
-      aria-label={t('food.repeats.logUsual', { names, kcal })}
+      accessibilityHint={t('food.repeats.usualHint')}
       onPress={logOnce}
       style={[styles.button, { backgroundColor: colors.primaryContainer }]}
     >

@@ -107,7 +107,7 @@ export const food = {
     },
     earlierMeal: '{{slot}} on {{date}}',
     usual: 'Your usual',
-    logUsual: 'Log your usual meal: {{names}}, {{kcal}} kcal',
+    usualHint: 'Logs this meal now',
   },
   caloriesOnly: {
     title: 'Calories only',

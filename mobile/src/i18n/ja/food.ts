@@ -104,7 +104,7 @@ export const food: typeof english = {
     yesterday: { breakfast: '昨日の朝食', lunch: '昨日の昼食', dinner: '昨日の夕食', snack: '昨日の間食' },
     earlierMeal: '{{date}}の{{slot}}',
     usual: 'いつもの',
-    logUsual: 'いつもの食事を記録：{{names}}、{{kcal}} kcal',
+    usualHint: 'この食事をすぐに記録します',
   },
   caloriesOnly: {
     title: 'カロリーだけ記録',
