@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildMealEntry } from '../../../dev/seeds/builders';
 import {
   createBackupFile,
@@ -81,6 +81,16 @@ describe('deleting all data', () => {
     await deleteAllData();
 
     expect(services.fileSharer.cachedFileNames.size).toBe(0);
+  });
+
+  it('clears the widget and the notifications', async () => {
+    const { services } = await renderApp({ records: { meals: [buildMealEntry()] } });
+    await openBackupScreen();
+
+    await deleteAllData();
+
+    await waitFor(() => expect(services.notificationScheduler.listPendingNotifications()).toEqual([]));
+    expect(services.homeWidget.getVisibleSnapshot()).toMatchObject({ balanceText: '–' });
   });
 
   it('keeps the installation token', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { failWeightInserts, offerBackupFile } from '../../../dev/scenarios/backup-set-ups';
 import { buildMealEntry, buildWeightEntry } from '../../../dev/seeds/builders';
 import { seedRecords, type SeedRecords } from '../../../dev/seeds/seed-records';
@@ -50,6 +50,18 @@ it('replaces the records and returns to Home', async () => {
   await confirmRestore();
 
   expect(await screen.findByRole('button', { name: /Eaten 1,300,/ })).toBeOnTheScreen();
+});
+
+it('shows the restored records in the widget', async () => {
+  const { services } = await renderBackupScreen();
+  await openPickedBackup();
+
+  await confirmRestore();
+
+  await screen.findByText('Backup restored');
+  await waitFor(() =>
+    expect(services.homeWidget.getVisibleSnapshot()).toMatchObject({ intakeText: '1,300' }),
+  );
 });
 
 it('switches to the language of the backup', async () => {

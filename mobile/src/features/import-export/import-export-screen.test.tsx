@@ -96,6 +96,16 @@ it('refuses a file over 50 MB without reading it', async () => {
   expect(readText).not.toHaveBeenCalled();
 });
 
+it('deletes a shared export from the cache at the next launch', async () => {
+  const { services, relaunchApp } = await renderImportExportScreen();
+  await pressButton(/^Meals/);
+  await waitFor(() => expect(services.fileSharer.cachedFileNames.size).toBe(1));
+
+  await relaunchApp();
+
+  expect(services.fileSharer.cachedFileNames.size).toBe(0);
+});
+
 it('shares an export as a dated CSV file', async () => {
   const { services } = await renderImportExportScreen();
 

@@ -22,8 +22,8 @@ const OUTGOING_ITEMS = [
   { key: 'ai', icon: Sparkles, color: 'primary' },
   { key: 'barcode', icon: ScanBarcode, color: 'intake' },
   { key: 'purchases', icon: ReceiptText, color: 'fat' },
-  { key: 'ads', icon: Megaphone, color: 'water' },
-  { key: 'crashes', icon: Bug, color: 'salt' },
+  { key: 'ads', icon: Megaphone, color: 'salt' },
+  { key: 'crashes', icon: Bug, color: 'water' },
 ] as const;
 
 const UNENCRYPTED_ITEMS = [
@@ -42,6 +42,7 @@ function CrashReportSection(): ReactElement {
       <SectionHeader title={t('privacy.crashReports.section')} />
       <ListGroup>
         <SwitchRow
+          iconStyle={{ icon: Bug, color: 'water' }}
           title={t('privacy.crashReports.switch')}
           isOn={isCrashReportingEnabled}
           onChange={(isOn) => updateSettings({ isCrashReportingEnabled: isOn })}
@@ -76,9 +77,9 @@ export function PrivacyScreen(): ReactElement {
           />
         ))}
       </ListGroup>
-      <CrashReportSection />
       <AiConsentSection />
       <AdPrivacySection />
+      <CrashReportSection />
       <SectionHeader title={t('privacy.unencryptedTitle')} />
       <ListGroup>
         {UNENCRYPTED_ITEMS.map(({ key, ...iconStyle }) => (

@@ -14,7 +14,7 @@ export const importExport: typeof english = {
   },
   import: {
     section: 'インポート',
-    title: 'CSVから取り込む',
+    title: 'CSV取り込み',
     rowSubtitle: 'ほかのアプリ、体組成計、表計算ソフトから',
     heading: 'これまでの記録を引き継ぐ',
     message: 'CSVファイルから食事・運動・体重を追加します。取り込む前に内容を確認できます。',
