@@ -34,6 +34,7 @@ export const ANALYSIS_SCENARIOS: ScenariosByName = {
   'analysis-extreme': buildPlusScenario(setUpExtremeValues, ['balanceAndWeight', 'referenceValues']),
   'analysis-estimates': buildPlusScenario(setUpDemo, [...ESTIMATE_CARD_IDS, 'referenceValues'], 'quarter'),
   'analysis-too-few-records': buildEstimateScenario({ kgPerWeek: -0.3, dayCount: 5 }),
+  'analysis-implausible-intake': buildEstimateScenario({ kgPerWeek: 0.3, intakeKcal: 250 }),
   'outlook-late-target': buildEstimateScenario({ kgPerWeek: -0.3, targetWeightKg: 60 }),
   'outlook-distant': buildEstimateScenario({ kgPerWeek: -0.1, targetWeightKg: 58 }),
   'outlook-steady': buildEstimateScenario({ kgPerWeek: 0 }),

@@ -34,6 +34,10 @@ export const REPORTS_SCENARIOS: ScenariosByName = {
     listSteps: (t) => listCurrentSteps(t),
   },
   'report-sparse': { setUp: setUpSparseWeek, listSteps: (t) => listCurrentSteps(t) },
+  'report-not-allowed': {
+    setUp: setUpSparseWeek,
+    listSteps: (t) => [...listCurrentSteps(t), { scrollTo: t('reports.body.title') }],
+  },
   'report-empty': { setUp: setUpNewUser, listSteps: (t) => listCurrentSteps(t) },
   'report-excluded': { setUp: setUpExcludedDay, listSteps: (t) => listCurrentSteps(t, 'day') },
   'report-extreme': { setUp: setUpExtremeValues, listSteps: (t) => listCurrentSteps(t) },

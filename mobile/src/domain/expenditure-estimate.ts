@@ -9,7 +9,7 @@ export interface ExpenditureEstimate {
   upperKcal: number;
 }
 
-export interface RecordCounts {
+interface RecordCounts {
   /** Only days from the first weight to the last: the scale says nothing about the others. */
   loggedDayCount: number;
   weightCount: number;

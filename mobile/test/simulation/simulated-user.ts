@@ -24,7 +24,7 @@ export const STANDARD_CONDITIONS = {
 export type SimulationConditions = typeof STANDARD_CONDITIONS;
 
 /** A day's record beside the true values on its morning. */
-export interface SimulatedDay extends EnergyRecord {
+interface SimulatedDay extends EnergyRecord {
   trueMassKg: number;
   trueExpenditureKcal: number;
 }

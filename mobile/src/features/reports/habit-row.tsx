@@ -43,7 +43,7 @@ export function HabitRow({
 
   const subtitle = statistics.isTodayOnly
     ? t('trends.todaySoFar')
-    : t('reports.body.goalDays', { met: countGoalDays(data.summaries, metric), count: statistics.dayCount });
+    : t('trends.goalDays', { met: countGoalDays(data.summaries, metric), count: statistics.dayCount });
   return (
     <MetricRow metric={metric} subtitle={subtitle}>
       <CompoundValueText variant="title" parts={formatParts(statistics.average)} />

@@ -34,6 +34,8 @@ export const analysis = {
     },
     basis:
       'From {{days}} days of meals and {{weights}} weigh-ins in the last {{window}} days. Food that you don’t log makes it read low.',
+    implausible:
+      'The food you’ve logged is too little to explain your weight. Log everything you eat, or exclude partly logged days in Timeline, to get an estimate.',
     incomplete_one: '{{count}} day looked partly logged and was left out.',
     incomplete_other: '{{count}} days looked partly logged and were left out.',
   },

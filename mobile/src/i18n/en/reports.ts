@@ -56,8 +56,6 @@ export const reports = {
   },
   body: {
     title: 'Body and habits',
-    goalDays_one: 'Goal met on {{met}} of {{count}} day',
-    goalDays_other: 'Goal met on {{met}} of {{count}} days',
     averages: 'Steps, sleep and water are daily averages.',
   },
   fourWeeks: {

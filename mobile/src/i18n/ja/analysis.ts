@@ -36,6 +36,8 @@ export const analysis: typeof english = {
     },
     basis:
       '直近{{window}}日間の食事{{days}}日分と体重{{weights}}回分の記録から計算しました。食事の記録もれがあると低めに出ます。',
+    implausible:
+      '体重の変化に対して、記録された食事が少なすぎるため推定できません。食べたものをすべて記録するか、記録が途中の日をタイムラインで除外してください。',
     incomplete_one: '記録が途中とみられる{{count}}日分は除いています。',
     incomplete_other: '記録が途中とみられる{{count}}日分は除いています。',
   },

@@ -58,8 +58,6 @@ export const reports: typeof english = {
   },
   body: {
     title: 'からだと生活習慣',
-    goalDays_one: '{{count}}日中{{met}}日で目標達成',
-    goalDays_other: '{{count}}日中{{met}}日で目標達成',
     averages: '歩数・睡眠・水分は1日平均です。',
   },
   fourWeeks: {

@@ -44,6 +44,12 @@ describe('the expenditure estimate', () => {
       await screen.findByText('About 130 kcal lower than the estimate from your profile.'),
     ).toBeOnTheScreen();
   });
+
+  it('shows no number when 250 kcal a day are logged and the weight rises', async () => {
+    await openPlusCard('expenditureEstimate', buildSteadyHistory({ kgPerWeek: 0.3, intakeKcal: 250 }));
+
+    expect(await screen.findByText(/^The food you’ve logged is too little/)).toBeOnTheScreen();
+  });
 });
 
 describe('the weight outlook', () => {

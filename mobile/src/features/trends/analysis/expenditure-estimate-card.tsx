@@ -1,7 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Caption, Headline } from '../../../components/analysis/card-texts';
+import { Caption, Explanation, Headline } from '../../../components/analysis/card-texts';
 import { HISTORY_DAY_COUNT, type DisplayedExpenditure } from '../../../domain/energy-history';
 import { cleanRecords, type EnergyRecord } from '../../../domain/energy-records';
 import {
@@ -21,6 +21,8 @@ import { useEnergyHistory } from './use-energy-history';
 
 export const EXPENDITURE_ESTIMATE_STYLE: IconStyle = { icon: Flame, color: 'expenditure' };
 
+/** A lower estimate means that most food is not logged. */
+const MIN_PLAUSIBLE_PRIOR_FRACTION = 0.5;
 const NEGLIGIBLE_DIFFERENCE_KCAL = 30;
 const SCALE_PADDING_KCAL = 200;
 
@@ -102,17 +104,24 @@ export function ExpenditureEstimateCard(): ReactElement {
   const { records, displayedExpenditure } = useEnergyHistory();
   const priorKcal = displayedExpenditure.kcal;
   const estimate = useMemo(() => estimateExpenditure(records, priorKcal), [records, priorKcal]);
+
+  function renderContent(): ReactElement {
+    if (estimate === null) return <RecordRequirements records={records} />;
+    if (estimate.kcal < MIN_PLAUSIBLE_PRIOR_FRACTION * priorKcal) {
+      return <Explanation>{t('analysis.expenditure.implausible')}</Explanation>;
+    }
+    return (
+      <>
+        <EstimateComparison estimate={estimate} displayedExpenditure={displayedExpenditure} />
+        <Separator />
+        <EstimateBasis records={records} />
+      </>
+    );
+  }
+
   return (
     <EstimateCard title={t('analysis.titles.expenditureEstimate')} iconStyle={EXPENDITURE_ESTIMATE_STYLE}>
-      {estimate ? (
-        <>
-          <EstimateComparison estimate={estimate} displayedExpenditure={displayedExpenditure} />
-          <Separator />
-          <EstimateBasis records={records} />
-        </>
-      ) : (
-        <RecordRequirements records={records} />
-      )}
+      {renderContent()}
     </EstimateCard>
   );
 }

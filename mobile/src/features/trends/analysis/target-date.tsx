@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Explanation, Headline } from '../../../components/analysis/card-texts';
-import { useMetricFormat } from '../../../components/charts/use-metric-format';
 import type { EnergyModel } from '../../../domain/expenditure-estimate';
 import { addDays } from '../../../domain/local-date';
 import { findTargetWindow, getMonthPart } from '../../../domain/weight-outlook';
@@ -21,8 +20,7 @@ const MAX_MONTH_PART_DAY_COUNT = 182;
 
 export function TargetDate({ model, targetWeightKg, dayCount }: TargetDateProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { formatValue } = useMetricFormat('weight');
+  const { formatDate, formatWeight, weightUnit } = useFormatters();
   const today = useToday();
 
   function formatApproximateDate(daysFromToday: number): string {
@@ -40,7 +38,9 @@ export function TargetDate({ model, targetWeightKg, dayCount }: TargetDateProps)
     <Column>
       <Headline
         value={formatApproximateDate(dayCount)}
-        unit={t('analysis.outlook.atTarget', { weight: formatValue(targetWeightKg) })}
+        unit={t('analysis.outlook.atTarget', {
+          weight: `${formatWeight(targetWeightKg)}\u00A0${weightUnit}`,
+        })}
         context={t('analysis.outlook.atCurrentPace')}
       />
       {first !== last && (
