@@ -1,21 +1,20 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { HealthDay } from '../domain/health-day';
 import { HEALTH_DAY_FIELDS, type DailyMetric } from '../domain/health-metrics';
 import type { DateRange, LocalDate } from '../domain/local-date';
-import { matchDateRange, type Database } from './database';
+import type { Database } from './database';
+import { defineRangeQuery, matchRequestedRange } from './range-query';
 import { healthDays } from './schema';
 import { getSettings } from './settings';
+
+const listStoredHealthDays = defineRangeQuery(getTableColumns(healthDays), (select) =>
+  select.from(healthDays).where(matchRequestedRange(healthDays.localDate)).orderBy(healthDays.localDate),
+);
 
 /** Steps, sleep and water that the user has switched off stay stored but are returned as null. */
 export function listHealthDays(database: Database, dateRange: DateRange): HealthDay[] {
   const { isStepsEnabled, isSleepEnabled, isWaterEnabled } = getSettings(database);
-  const rows = database
-    .select()
-    .from(healthDays)
-    .where(matchDateRange(healthDays.localDate, dateRange))
-    .orderBy(healthDays.localDate)
-    .all();
-  return rows.map((row) => ({
+  return listStoredHealthDays(database, dateRange).map((row) => ({
     ...row,
     stepCount: isStepsEnabled ? row.stepCount : null,
     sleepMinutes: isSleepEnabled ? row.sleepMinutes : null,

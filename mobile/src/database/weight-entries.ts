@@ -1,29 +1,26 @@
-import { desc, eq, gt, lte } from 'drizzle-orm';
+import { desc, eq, getTableColumns, gt, lte } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit/array';
-import { findJoinedSample, type BodyFatSample } from '../domain/body-fat';
+import { findJoinedSample } from '../domain/body-fat';
 import type { WeightEntry } from '../domain/entries';
 import { getSingleDayRange, type DateRange, type LocalDate } from '../domain/local-date';
-import { INSERTION_ORDER, matchDateRange, type Database } from './database';
+import { INSERTION_ORDER, type Database } from './database';
+import { defineRangeQuery, matchRequestedRange } from './range-query';
 import { bodyFatSamples, detachedHealthSamples, weightEntries } from './schema';
 
 /** Returns the rows as stored, without joined body fat samples. */
-export function listStoredWeights(database: Database, dateRange: DateRange): WeightEntry[] {
-  return database
-    .select()
+export const listStoredWeights = defineRangeQuery(getTableColumns(weightEntries), (select) =>
+  select
     .from(weightEntries)
-    .where(matchDateRange(weightEntries.localDate, dateRange))
-    .orderBy(weightEntries.localDate, weightEntries.occurredAt, INSERTION_ORDER)
-    .all();
-}
+    .where(matchRequestedRange(weightEntries.localDate))
+    .orderBy(weightEntries.localDate, weightEntries.occurredAt, INSERTION_ORDER),
+);
 
-export function listBodyFatSamples(database: Database, dateRange: DateRange): BodyFatSample[] {
-  return database
-    .select()
+export const listBodyFatSamples = defineRangeQuery(getTableColumns(bodyFatSamples), (select) =>
+  select
     .from(bodyFatSamples)
-    .where(matchDateRange(bodyFatSamples.localDate, dateRange))
-    .orderBy(bodyFatSamples.localDate, bodyFatSamples.occurredAt)
-    .all();
-}
+    .where(matchRequestedRange(bodyFatSamples.localDate))
+    .orderBy(bodyFatSamples.localDate, bodyFatSamples.occurredAt),
+);
 
 /** Returns the weights as the user sees them: each with the body fat sample that joins it. */
 export function listWeightEntries(database: Database, dateRange: DateRange): WeightEntry[] {

@@ -11,7 +11,7 @@ async function renderSyncedApp() {
   const app = await renderApp({
     setUp: ({ services }) => services.healthStore.setRecords({ water: [{ localDate: TODAY, value: 300 }] }),
   });
-  await screen.findByText('300 / 2,000 ml');
+  await screen.findByText('300 ml');
   return app;
 }
 
@@ -21,7 +21,7 @@ it('syncs when the app returns to the foreground', async () => {
 
   await act(async () => services.device.enterForeground());
 
-  expect(await screen.findByText('550 / 2,000 ml')).toBeOnTheScreen();
+  expect(await screen.findByText('550 ml')).toBeOnTheScreen();
 });
 
 it('syncs when Home is pulled down', async () => {
@@ -41,7 +41,7 @@ it('syncs after a write that has emptied the sync states, as a restore does', as
 
   await addMeal('Rice bowl', '650');
 
-  expect(await screen.findByText('550 / 2,000 ml')).toBeOnTheScreen();
+  expect(await screen.findByText('550 ml')).toBeOnTheScreen();
 });
 
 it('updates the widget after a meal is saved', async () => {

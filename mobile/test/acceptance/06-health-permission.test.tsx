@@ -26,7 +26,7 @@ it.each([
 
     expect(await screen.findByRole('button', { name: stepsCardName })).toBeOnTheScreen();
     expect(screen.getByText('6 h 48 min')).toBeOnTheScreen();
-    expect(screen.getByText('1,200 / 2,000 ml')).toBeOnTheScreen();
+    expect(screen.getByText('1,200 ml')).toBeOnTheScreen();
     expect(screen.getByText('68.4 kg')).toBeOnTheScreen();
   },
 );

@@ -9,6 +9,8 @@ import { useHealthAccess } from '../../hooks/use-health-access';
 import { useHealthStoreName } from '../../hooks/use-health-store';
 import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
+import { Text } from '../../ui/text';
+import { SPACING } from '../../ui/theme';
 import { CompoundValueText, ValueText } from '../../ui/value-text';
 import { MetricCard, MissingValue } from './metric-card';
 
@@ -24,18 +26,15 @@ function MetricValue({ metric, value, goal }: MetricValueProps): ReactElement {
   switch (metric) {
     case 'steps':
       return (
-        <ValueText
-          value={formatNumber(value)}
-          unit={t('health.home.stepGoal', { steps: formatNumber(goal) })}
-        />
+        <Row align="baseline" canWrap style={styles.stepCount}>
+          <ValueText value={formatNumber(value)} />
+          <Text variant="label" color="textSecondary">
+            {t('health.home.stepGoal', { steps: formatNumber(goal) })}
+          </Text>
+        </Row>
       );
     case 'water':
-      return (
-        <ValueText
-          value={formatNumber(value)}
-          unit={t('health.home.waterGoal', { volume: formatNumber(goal) })}
-        />
-      );
+      return <ValueText value={formatNumber(value)} unit={t('common.units.ml')} />;
     case 'sleep':
       return (
         <CompoundValueText
@@ -94,4 +93,4 @@ export function HealthMetricCard({
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({ content: { flexGrow: 1 }, stepCount: { columnGap: SPACING.xs } });

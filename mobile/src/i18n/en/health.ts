@@ -27,7 +27,6 @@ export const health = {
     noData: { steps: 'No steps yet', sleep: 'No sleep data', water: 'No water yet' },
     source: 'From {{store}}',
     stepGoal: '/\u00A0{{steps}}',
-    waterGoal: '/\u00A0{{volume}}\u00A0ml',
     trendsHint: 'Opens Trends',
   },
   syncing: 'Syncing…',

@@ -19,7 +19,7 @@ export const health: typeof english = {
   readOnlyNote: '{{store}}のデータは読み取るだけで、追加や変更は行いません。',
   onboarding: {
     title: '消費を自動で記録',
-    subtitle: '{{store}}と連携すると、\n消費カロリーが自動で入ります。',
+    subtitle: '{{store}}とから消費カロリーを取り込みます。',
     energy: { title: '消費カロリー', message: '活動時と安静時のエネルギー' },
     body: { title: '体重と体脂肪率', message: '体重計やほかのアプリの記録' },
     skip: 'あとで',
@@ -27,9 +27,8 @@ export const health: typeof english = {
   home: {
     syncLabel: '{{metric}}の同期',
     noData: { steps: 'データなし', sleep: 'データなし', water: 'データなし' },
-    source: '{{store}}から',
+    source: '{{store}}',
     stepGoal: '/\u00A0{{steps}}',
-    waterGoal: '/\u00A0{{volume}}\u00A0ml',
     trendsHint: 'トレンドを開きます',
   },
   syncing: '同期中…',
