@@ -1,15 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { DateRange, LocalDate } from '../domain/local-date';
-import { matchDateRange, type Database } from './database';
+import type { Database } from './database';
+import { defineRangeQuery, matchRequestedRange } from './range-query';
 import { excludedDays } from './schema';
 
+const listExcludedDays = defineRangeQuery({ localDate: excludedDays.localDate }, (select) =>
+  select.from(excludedDays).where(matchRequestedRange(excludedDays.localDate)),
+);
+
 export function listExcludedDates(database: Database, dateRange: DateRange): LocalDate[] {
-  const rows = database
-    .select()
-    .from(excludedDays)
-    .where(matchDateRange(excludedDays.localDate, dateRange))
-    .all();
-  return rows.map(({ localDate }) => localDate);
+  return listExcludedDays(database, dateRange).map(({ localDate }) => localDate);
 }
 
 export function setDayExcluded(database: Database, localDate: LocalDate, isExcluded: boolean): void {

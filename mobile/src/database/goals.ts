@@ -1,10 +1,15 @@
 import { gte } from 'drizzle-orm';
 import type { Goals } from '../domain/goals';
 import type { Database } from './database';
+import { definePreparedQuery } from './prepared-query';
 import { goalHistory } from './schema';
 
+const getGoalHistoryQuery = definePreparedQuery((database) =>
+  database.select().from(goalHistory).orderBy(goalHistory.effectiveDate).prepare(),
+);
+
 export function listGoalHistory(database: Database): Goals[] {
-  return database.select().from(goalHistory).orderBy(goalHistory.effectiveDate).all();
+  return getGoalHistoryQuery(database).all();
 }
 
 /** Puts `goals` in force from their date on, replacing later rows left by a change of time zone. */

@@ -4,6 +4,7 @@ import type { SelectedFieldsFlat, SQLiteSelectBuilder } from 'drizzle-orm/sqlite
 import { zipObject } from 'es-toolkit/array';
 import type { DateRange } from '../domain/local-date';
 import type { Database } from './database';
+import { definePreparedQuery } from './prepared-query';
 
 interface PreparedQuery {
   values: (placeholderValues: Record<string, unknown>) => unknown[][];
@@ -27,13 +28,11 @@ export function defineRangeQuery<Fields extends SelectedFieldsFlat>(
   completeQuery: CompleteQuery,
 ): (database: Database, dateRange: DateRange) => SelectResultFields<Fields>[] {
   const keys = Object.keys(fields);
-  const preparedQueries = new WeakMap<Database, PreparedQuery>();
-  return (database, { startDate, endDate }) => {
-    const query =
-      preparedQueries.get(database) ?? completeQuery(database.select<SelectedFieldsFlat>(fields)).prepare();
-    preparedQueries.set(database, query);
-    return query
+  const getQuery = definePreparedQuery((database) =>
+    completeQuery(database.select<SelectedFieldsFlat>(fields)).prepare(),
+  );
+  return (database, { startDate, endDate }) =>
+    getQuery(database)
       .values({ startDate, endDate })
       .map((values) => zipObject(keys, values) as SelectResultFields<Fields>);
-  };
 }

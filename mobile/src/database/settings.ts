@@ -1,10 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import type { Database } from './database';
+import { definePreparedQuery } from './prepared-query';
 import { settingValues } from './schema';
 
+const getSettingsQuery = definePreparedQuery((database) => database.select().from(settingValues).prepare());
+
 export function getSettings(database: Database): Settings {
-  const rows = database.select().from(settingValues).all();
+  const rows = getSettingsQuery(database).all();
   return { ...DEFAULT_SETTINGS, ...Object.fromEntries(rows.map(({ key, value }) => [key, value])) };
 }
 
