@@ -7,7 +7,7 @@ import { HEALTH_DAY_FIELDS, type OptionalHealthMetric } from '../../domain/healt
 import { useFormatters } from '../../hooks/use-formatters';
 import { useHealthAccess } from '../../hooks/use-health-access';
 import { useHealthStoreName } from '../../hooks/use-health-store';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
