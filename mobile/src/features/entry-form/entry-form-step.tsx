@@ -38,10 +38,11 @@ export function EntryFormStep({
 }: EntryFormStepProps): ReactElement {
   const { t } = useTranslation();
   const slot = useWatch<EntryFormValues, 'slot'>({ name: 'slot' });
+  const hasName = useWatch({ compute: ({ foodName }: EntryFormValues) => foodName !== '' });
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const { isSearching, setIsSearching } = mealSteps;
-  // A search has no calories to save yet, so its results get the space above the keyboard.
-  const isFooterHidden = isSearching && isKeyboardVisible;
+  // A name without calories cannot be saved, so its results get the space above the keyboard.
+  const isFooterHidden = isSearching && hasName && isKeyboardVisible;
 
   function stopSearch(): void {
     Keyboard.dismiss();

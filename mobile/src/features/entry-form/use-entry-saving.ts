@@ -13,7 +13,7 @@ import { readNewEntry, type EntryFormValues } from './entry-form-values';
 
 export interface EntrySaving {
   /** The sheet's main button. */
-  primaryAction: { label: string; onPress: () => void };
+  primaryAction: { label: string; onPress: () => unknown };
   /** Saves the pending foods and `lastFoods`, and closes the sheet. */
   saveFoods: (lastFoods: SourcedFood[]) => Promise<void>;
   /** Logs at once and leaves the sheet open, with the search text cleared for the next item. */

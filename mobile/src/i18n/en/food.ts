@@ -53,7 +53,7 @@ export const food = {
     useCamera: 'Use the camera',
     code: 'Barcode number',
     codePlaceholder: 'The digits under the bars',
-    codeError: 'Check the number. A barcode has 8, 12 or 13 digits, and one may be mistyped.',
+    codeError: 'Check the number against the 8, 12 or 13 digits under the bars',
     lookUp: 'Look up',
     lookingUp: 'Looking up…',
     unnamedProduct: 'Product {{barcode}}',
