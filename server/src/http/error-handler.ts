@@ -23,6 +23,8 @@ export function handleError(error: FastifyError, request: FastifyRequest, reply:
   const apiError = error instanceof ApiError ? error : convertToApiError(error, request);
   const { code, message, usage } = apiError;
   const statusCode = ERROR_STATUS_CODES[code];
-  request.log[statusCode >= 500 ? 'error' : 'info']({ code, err: apiError.cause }, message);
+  const hasClientDisconnected = code === 'deadline_exceeded' && reply.raw.destroyed;
+  const logLevel = statusCode >= 500 && !hasClientDisconnected ? 'error' : 'info';
+  request.log[logLevel]({ code, err: apiError.cause }, message);
   void reply.code(statusCode).send({ code, message, usage } satisfies ErrorResponse);
 }

@@ -1,8 +1,10 @@
+import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { getTimeAfterDays } from '../../test/builders';
 import {
   buildPointsTransaction,
   buildSubscriptionTransaction,
+  buildUnrelatedPack,
   createFakeAppStore,
   type Notification,
 } from '../../test/fake-app-store';
@@ -151,6 +153,19 @@ describe('point notifications', () => {
       expect((await client.getUsage()).points).toBe(expectedPoints);
     },
   );
+
+  it('apply concurrent refunds of packs that share no owner ID', async () => {
+    const { client, submitTransaction, sendNotifications } = await startAppStoreServer(databaseUrl);
+    const packs = range(10).map(buildUnrelatedPack);
+    await Promise.all(packs.map((pack) => submitTransaction(pack)));
+    const refunds = packs.map((pack) =>
+      buildNotification('REFUND', 1, { ...pack, revocationDate: getTimeAfterDays(1) }),
+    );
+
+    await Promise.all(refunds.map((refund) => sendNotifications([refund])));
+
+    expect((await client.getUsage()).points).toBe(0);
+  });
 
   it('deduct refunded points that were spent from the next pack', async () => {
     const { client, submitTransaction, sendNotifications } = await startAppStoreServer(databaseUrl);
