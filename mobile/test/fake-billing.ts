@@ -1,11 +1,11 @@
-import type { FakeBaseServices } from '../dev/fakes/fake-base-services';
 import { createFakeBilling } from '../dev/fakes/fake-billing';
+import type { FakeServices } from '../dev/fakes/fake-services';
 import { addPurchase, createFakeStoreAccount } from '../dev/fakes/fake-store-account';
 import { createListenerSet } from '../dev/fakes/listener-set';
 import type { StoreTransaction } from '../src/services/billing';
 
 /** The fake store together with the events that a real store produces by itself. */
-export function createScriptedBilling(services: Pick<FakeBaseServices, 'account' | 'clock' | 'device'>) {
+export function createScriptedBilling(services: Pick<FakeServices, 'account' | 'clock' | 'device'>) {
   const { account, clock } = services;
   const storeAccount = createFakeStoreAccount();
   const billing = createFakeBilling(services, storeAccount);

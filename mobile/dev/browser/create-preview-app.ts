@@ -6,8 +6,8 @@ import { createApp } from '../../src/create-app';
 import { createI18n } from '../../src/i18n/create-i18n';
 import { createScenarioServices } from '../scenarios/create-scenario-services';
 import { SCENARIOS } from '../scenarios/scenario-groups';
+import { addBrowserBehavior } from './add-browser-behavior';
 import { BROWSER_CONTROLS } from './browser-controls';
-import { createBrowserOverrides } from './browser-overrides';
 import { createInstalledServices } from './installed-services';
 import { performSteps } from './perform-steps';
 import { renderPreviewShell } from './preview-shell';
@@ -27,10 +27,7 @@ export async function createPreviewApp(): Promise<ComponentType> {
   const services =
     scenarioName === null
       ? await createInstalledServices(sqlJs, options)
-      : await createScenarioServices(scenarioName, options).then((fakes) => ({
-          ...fakes,
-          ...createBrowserOverrides({ fakes, apiClient: null }),
-        }));
+      : addBrowserBehavior(await createScenarioServices(scenarioName, options));
 
   renderPreviewShell(services.clock, language);
   void performSteps(SCENARIOS[scenarioName ?? '']?.listSteps?.(createI18n(language).t, language) ?? []);

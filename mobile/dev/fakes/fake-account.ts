@@ -7,6 +7,7 @@ import {
 import { hasPlusAccess } from '../../src/domain/entitlement';
 import { addDays, buildInstant, getLocalDate, type LocalDate } from '../../src/domain/local-date';
 import type { Clock } from '../../src/services/clock';
+import type { Services } from '../../src/services/services';
 
 /** What the server knows about this installation. The fake AI and purchase clients share it. */
 export interface FakeAccount {
@@ -16,6 +17,10 @@ export interface FakeAccount {
   addPoints: (pointCount: number) => void;
   /** Spends allowance, then a point. Returns false if neither is left. */
   chargeRequest: () => boolean;
+}
+
+export interface FakeServerDependencies extends Pick<Services, 'installationStore' | 'network'> {
+  account: FakeAccount;
 }
 
 export function createFakeAccount(clock: Clock): FakeAccount {

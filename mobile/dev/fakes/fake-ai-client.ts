@@ -11,7 +11,7 @@ import type { AiClient, AiOperation } from '../../src/services/ai-client';
 import type { ServerFailure } from '../../src/services/server-result';
 import { buildCannedAnswer, buildCannedReport, listCannedSources } from './canned-answers';
 import { buildCannedExerciseEstimate, buildCannedMealEstimate } from './canned-estimates';
-import type { FakeBaseServices } from './fake-base-services';
+import type { FakeServerDependencies } from './fake-account';
 
 export interface FakeAiClient extends AiClient {
   /** Every request that could spend allowance, oldest first. */
@@ -33,7 +33,7 @@ export function createFakeAiClient({
   account,
   installationStore,
   network,
-}: Pick<FakeBaseServices, 'account' | 'installationStore' | 'network'>): FakeAiClient {
+}: FakeServerDependencies): FakeAiClient {
   const sentRequests: AiRequest[] = [];
   const chargedRequestIds = new Set<string>();
   let injectedFailure: ServerFailure | 'stalled' | null = null;

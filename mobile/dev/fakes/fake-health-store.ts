@@ -6,13 +6,13 @@ import {
 } from '../../src/domain/health-metrics';
 import type { DailyTotal, HealthSample, SleepInterval } from '../../src/domain/health-records';
 import { addDays, getLocalDate, type DateRange, type LocalDate } from '../../src/domain/local-date';
-import type { BaseServices } from '../../src/services/base-services';
 import type {
   AggregatedMetric,
   HealthAvailability,
   HealthPlatform,
   HealthStore,
 } from '../../src/services/health-store';
+import type { Services } from '../../src/services/services';
 
 export type FakeHealthRecords = Partial<
   Record<AggregatedMetric, DailyTotal[]> & Record<SampleMetric, HealthSample[]> & { sleep: SleepInterval[] }
@@ -43,7 +43,7 @@ function isInRange(localDate: LocalDate, { startDate, endDate }: DateRange): boo
 export function createFakeHealthStore({
   clock,
   device,
-}: Pick<BaseServices, 'clock' | 'device'>): FakeHealthStore {
+}: Pick<Services, 'clock' | 'device'>): FakeHealthStore {
   const getHistoryLimit = (): LocalDate =>
     addDays(getLocalDate(clock.getNow()), 1 - HEALTH_CONNECT_HISTORY_DAY_COUNT);
   const requestedMetrics = new Set<HealthMetric>(HEALTH_METRICS);

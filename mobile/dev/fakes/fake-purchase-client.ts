@@ -1,7 +1,7 @@
 import { POINTS_BY_PRODUCT_ID } from '@calorie-balance/contracts/purchases';
 import type { PurchaseClient } from '../../src/services/purchase-client';
 import type { ServerFailure } from '../../src/services/server-result';
-import type { FakeBaseServices } from './fake-base-services';
+import type { FakeServerDependencies } from './fake-account';
 import type { FakePurchase } from './fake-store-account';
 
 export interface FakePurchaseClient extends PurchaseClient {
@@ -14,7 +14,7 @@ export function createFakePurchaseClient({
   account,
   installationStore,
   network,
-}: Pick<FakeBaseServices, 'account' | 'installationStore' | 'network'>): FakePurchaseClient {
+}: FakeServerDependencies): FakePurchaseClient {
   const recordedTransactionIds = new Set<string>();
   let failure: ServerFailure | null = null;
 

@@ -1,5 +1,4 @@
-import type { FakeServiceOptions } from '../fakes/fake-base-services';
-import { createFakeServices, type FakeServices } from '../fakes/fake-services';
+import { createFakeServices, type FakeServiceOptions, type FakeServices } from '../fakes/fake-services';
 import { NOW } from '../seeds/builders';
 import { SCENARIOS } from './scenario-groups';
 

@@ -1,26 +1,37 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AiConsentScreen } from '../features/ai-consent/ai-consent-screen';
+import { SentDataScreen } from '../features/ai-consent/sent-data-screen';
+import { AiEstimateScreen } from '../features/ai-estimate/ai-estimate-screen';
+import { AskHistoryScreen } from '../features/ask/ask-history-screen';
+import { AskScreen } from '../features/ask/ask-screen';
+import { BackupScreen } from '../features/backup/backup-screen';
+import { CreateBackupScreen } from '../features/backup/create-backup-screen';
 import { RestoreScreen } from '../features/backup/restore-screen';
 import { AddEntryScreen } from '../features/entry-form/add-entry-screen';
+import { CaloriesOnlyScreen } from '../features/entry-form/calories-only-screen';
 import { EditEntryScreen } from '../features/entry-form/edit-entry-screen';
+import { ImportExportScreen } from '../features/import-export/import-export-screen';
+import { ImportScreen } from '../features/import-export/import-screen';
+import { PrivacyPolicyScreen, TermsScreen } from '../features/paywall/legal-screens';
+import { PaywallScreen } from '../features/paywall/paywall-screen';
+import { PlanScreen } from '../features/paywall/plan-screen';
 import { SavedItemEditorScreen } from '../features/saved-items/saved-item-editor-screen';
 import { SavedItemsScreen } from '../features/saved-items/saved-items-screen';
 import { AppearanceScreen } from '../features/settings/appearance-screen';
 import { DisclaimerScreen } from '../features/settings/disclaimer-screen';
+import { FoodSourcesScreen } from '../features/settings/food-sources-screen';
 import { GoalsScreen } from '../features/settings/goals-screen';
+import { HealthScreen } from '../features/settings/health-screen';
 import { LanguageAndUnitsScreen } from '../features/settings/language-and-units-screen';
 import { MealTimesScreen } from '../features/settings/meal-times-screen';
+import { PrivacyScreen } from '../features/settings/privacy-screen';
 import { SettingsScreen } from '../features/settings/settings-screen';
+import { EditCardsScreen } from '../features/trends/edit-cards-screen';
 import { useHasProfile } from '../hooks/use-has-profile';
-import { AI_SHEET_SCREENS, AI_STACK_SCREENS } from './ai-routes';
 import { renderBackgroundEffects } from './background-effects';
-import { DATA_SHEET_SCREENS, DATA_STACK_SCREENS } from './data-routes';
-import { FOOD_SHEET_SCREENS, FOOD_STACK_SCREENS } from './food-routes';
-import { HEALTH_SHEET_SCREENS, HEALTH_STACK_SCREENS } from './health-routes';
 import { MainTabs } from './main-tabs';
 import { OnboardingStack } from './onboarding-stack';
-import { PLUS_SHEET_SCREENS, PLUS_STACK_SCREENS } from './plus-routes';
 import { renderRootScreenLayout } from './screen-layouts';
-import { SHARING_SHEET_SCREENS, SHARING_STACK_SCREENS } from './sharing-routes';
 
 function useNeedsOnboarding(): boolean {
   return !useHasProfile();
@@ -45,12 +56,16 @@ export const RootStack = createNativeStackNavigator({
         Appearance: AppearanceScreen,
         LanguageAndUnits: LanguageAndUnitsScreen,
         Disclaimer: DisclaimerScreen,
-        ...FOOD_STACK_SCREENS,
-        ...DATA_STACK_SCREENS,
-        ...PLUS_STACK_SCREENS,
-        ...AI_STACK_SCREENS,
-        ...SHARING_STACK_SCREENS,
-        ...HEALTH_STACK_SCREENS,
+        FoodSources: FoodSourcesScreen,
+        Backup: BackupScreen,
+        CreateBackup: CreateBackupScreen,
+        Restore: RestoreScreen,
+        ImportExport: ImportExportScreen,
+        Import: ImportScreen,
+        Privacy: PrivacyScreen,
+        Ask: AskScreen,
+        AskHistory: AskHistoryScreen,
+        Health: HealthScreen,
       },
     },
     SheetScreens: {
@@ -61,12 +76,15 @@ export const RootStack = createNativeStackNavigator({
         EditEntry: EditEntryScreen,
         SavedItems: SavedItemsScreen,
         SavedItemEditor: SavedItemEditorScreen,
-        ...FOOD_SHEET_SCREENS,
-        ...DATA_SHEET_SCREENS,
-        ...PLUS_SHEET_SCREENS,
-        ...AI_SHEET_SCREENS,
-        ...SHARING_SHEET_SCREENS,
-        ...HEALTH_SHEET_SCREENS,
+        CaloriesOnly: CaloriesOnlyScreen,
+        Paywall: PaywallScreen,
+        Plan: PlanScreen,
+        Terms: TermsScreen,
+        PrivacyPolicy: PrivacyPolicyScreen,
+        AiEstimate: AiEstimateScreen,
+        AiConsent: AiConsentScreen,
+        SentData: SentDataScreen,
+        EditCards: EditCardsScreen,
       },
     },
   },

@@ -9,8 +9,8 @@ import {
   type RecordType,
 } from 'react-native-health-connect';
 import type { HealthMetric, HealthPermission } from '../../domain/health-metrics';
-import type { BaseServices } from '../../services/base-services';
 import type { HealthAvailability, HealthStore } from '../../services/health-store';
+import type { Services } from '../../services/services';
 import {
   getHistoryStartDate,
   readDailyTotals,
@@ -68,10 +68,7 @@ async function requestPermissions(metrics: readonly HealthMetric[]): Promise<voi
   }
 }
 
-export function createHealthConnectStore({
-  clock,
-  device,
-}: Pick<BaseServices, 'clock' | 'device'>): HealthStore {
+export function createHealthConnectStore({ clock, device }: Pick<Services, 'clock' | 'device'>): HealthStore {
   return {
     getPlatform: () => 'healthConnect',
     getAvailability,

@@ -17,8 +17,8 @@ import { retry } from 'es-toolkit/function';
 import type { HealthMetric, HealthPermission, SampleMetric } from '../../domain/health-metrics';
 import type { DailyTotal, HealthSample, SleepInterval } from '../../domain/health-records';
 import { addDays, getLocalDate, type DateRange, type LocalDate } from '../../domain/local-date';
-import type { BaseServices } from '../../services/base-services';
 import type { AggregatedMetric, HealthStore } from '../../services/health-store';
+import type { Services } from '../../services/services';
 import { getInstantRange } from './instant-range';
 
 const TYPE_IDENTIFIERS = {
@@ -119,7 +119,7 @@ async function readSamples(metric: SampleMetric, dateRange: DateRange): Promise<
   }));
 }
 
-export function createHealthKitStore({ clock, device }: Pick<BaseServices, 'clock' | 'device'>): HealthStore {
+export function createHealthKitStore({ clock, device }: Pick<Services, 'clock' | 'device'>): HealthStore {
   return {
     getPlatform: () => 'healthKit',
     getAvailability: async () => ((await isHealthDataAvailableAsync()) ? 'available' : 'unsupported'),
