@@ -46,6 +46,13 @@ export const BACKUP_SCENARIOS: ScenariosByName = {
     setUp: setUpDemo,
     listSteps: (t) => [...listCreateSteps(t), { waitFor: t('backup.create.readyTitle') }],
   },
+  'backup-failed': {
+    setUp(context) {
+      setUpDemoDay(context);
+      context.services.backupCipher.encryptText = () => Promise.reject(new Error('Simulated cipher failure'));
+    },
+    listSteps: (t) => [...listCreateSteps(t), { waitFor: t('backup.create.failed') }],
+  },
   'backup-share-failed': {
     setUp(context) {
       setUpDemoDay(context);

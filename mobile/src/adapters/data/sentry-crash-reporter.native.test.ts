@@ -1,6 +1,14 @@
 import { addBreadcrumb, close, flush, setExtra } from '@sentry/react-native';
 import { createSentryCrashReporter } from './sentry-crash-reporter';
 
+// At import, the SDK starts a cleanup interval that would outlive the test run.
+jest.mock('@sentry/react-native', () => {
+  jest.useFakeTimers();
+  const sentry = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
+  return sentry;
+});
+
 const DSN = 'https://key@sentry.invalid/1';
 
 // The real SDK runs down to its call of fetch.

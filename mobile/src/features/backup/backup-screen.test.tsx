@@ -52,6 +52,18 @@ describe('creating a backup', () => {
     expect(await screen.findByText('Jan 14, 2027 15:20')).toBeOnTheScreen();
   });
 
+  it('refuses to create a file that is too large to restore', async () => {
+    const { services } = await renderApp();
+    const encrypted = { salt: '', iv: '', authTag: '', ciphertext: 'A'.repeat(100_000_000) };
+    jest.spyOn(services.backupCipher, 'encryptText').mockResolvedValue(encrypted);
+    await openBackupScreen();
+
+    await submitNewPassword();
+
+    expect(await screen.findByText(/^Your records don’t fit in a 100 MB backup/)).toBeOnTheScreen();
+    expect(services.fileSharer.sharedFiles).toEqual([]);
+  });
+
   it('records no backup if the share sheet fails', async () => {
     await renderApp({ setUp: ({ services }) => services.fileSharer.failNextShare() });
     await createBackupFile();
