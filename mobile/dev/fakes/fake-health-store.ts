@@ -1,3 +1,4 @@
+import { getInstantRange } from '../../src/adapters/health/instant-range';
 import {
   HEALTH_METRICS,
   type HealthMetric,
@@ -35,8 +36,13 @@ export interface FakeHealthStore extends HealthStore {
 
 const HEALTH_CONNECT_HISTORY_DAY_COUNT = 30;
 
-function isInRange(localDate: LocalDate, { startDate, endDate }: DateRange): boolean {
-  return localDate >= startDate && localDate <= endDate;
+function filterByInstant<Item>(
+  items: Item[],
+  dateRange: DateRange,
+  getInstant: (item: Item) => number,
+): Item[] {
+  const { startAt, endAt } = getInstantRange(dateRange);
+  return items.filter((item) => getInstant(item) >= startAt.getTime() && getInstant(item) < endAt.getTime());
 }
 
 /** Starts as an empty Health Connect with every permission granted. */
@@ -88,15 +94,17 @@ export function createFakeHealthStore({
     getHistoryStartDate: async () => (platform === 'healthConnect' ? getHistoryLimit() : null),
     async readDailyTotals(metric, dateRange) {
       const totals = (await getReadableRecords(metric, dateRange))[metric] ?? [];
-      return totals.filter(({ localDate }) => isInRange(localDate, dateRange));
+      return totals.filter(
+        ({ localDate }) => localDate >= dateRange.startDate && localDate <= dateRange.endDate,
+      );
     },
     async readSleepIntervals(dateRange) {
       const intervals = (await getReadableRecords('sleep', dateRange)).sleep ?? [];
-      return intervals.filter(({ startAt }) => isInRange(getLocalDate(new Date(startAt)), dateRange));
+      return filterByInstant(intervals, dateRange, ({ startAt }) => startAt);
     },
     async readSamples(metric, dateRange) {
       const samples = (await getReadableRecords(metric, dateRange))[metric] ?? [];
-      return samples.filter(({ occurredAt }) => isInRange(getLocalDate(new Date(occurredAt)), dateRange));
+      return filterByInstant(samples, dateRange, ({ occurredAt }) => occurredAt);
     },
     openSystemApp: () => device.openUrl('health-app:'),
     setPlatform: (newPlatform) => void (platform = newPlatform),

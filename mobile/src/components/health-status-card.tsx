@@ -1,6 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RefreshCwOff from 'lucide-react-native/icons/refresh-cw-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import type { IconStyle } from '../ui/icon';
 import { StateCard } from '../ui/state-card';
 
 const STATUS_STYLES: Record<HealthConnectionStatus, IconStyle> = {
+  pending: { icon: RefreshCw, color: 'expenditure' },
   connected: { icon: HeartPulse, color: 'expenditure' },
   notConnected: { icon: HeartPulse, color: 'salt' },
   noData: { icon: HeartPulse, color: 'salt' },
@@ -43,7 +45,7 @@ export function HealthStatusCard({ status }: { status: HealthConnectionStatus })
       title={t(`health.connections.${status}.title`, { store })}
       message={status === 'connected' ? (syncText ?? message) : message}
     >
-      {status !== 'unsupported' && (
+      {status !== 'pending' && status !== 'unsupported' && (
         <Button
           isCompact
           tone={status === 'notConnected' ? 'primary' : 'secondary'}

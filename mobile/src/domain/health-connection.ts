@@ -2,7 +2,7 @@ import type { HealthSyncState, HealthUnavailability } from './health-metrics';
 
 /** `noData`: HealthKit returned nothing for any metric, which may or may not be a denial. */
 export type HealthConnectionStatus =
-  'connected' | 'notConnected' | 'noData' | 'failed' | HealthUnavailability;
+  'pending' | 'connected' | 'notConnected' | 'noData' | 'failed' | HealthUnavailability;
 
 export interface HealthConnection {
   status: HealthConnectionStatus;
@@ -11,6 +11,7 @@ export interface HealthConnection {
 }
 
 function getConnectionStatus(states: readonly HealthSyncState[]): HealthConnectionStatus {
+  if (states.length === 0) return 'pending';
   const statuses = new Set(states.map(({ status }) => status));
   if (statuses.has('unsupported')) return 'unsupported';
   if (statuses.has('updateRequired')) return 'updateRequired';

@@ -2,24 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HealthMetricSwitches } from '../../components/health-metric-switches';
 import { HealthStatusCard } from '../../components/health-status-card';
 import { METRIC_STYLES } from '../../components/icon-styles';
-import { OPTIONAL_HEALTH_METRICS, SWITCH_SETTING_KEYS } from '../../domain/health-metrics';
 import { useForegroundQuery } from '../../hooks/use-foreground-query';
 import { useHealthStoreActions, useHealthStoreName } from '../../hooks/use-health-store';
 import { useServices } from '../../hooks/use-services';
-import { useSettings, useUpdateSettings } from '../../hooks/use-settings';
 import { Button, TextButton } from '../../ui/button';
-import { Footnote, ListGroup, ListRow, SectionHeader } from '../../ui/list';
-import { SwitchRow } from '../../ui/switch-row';
+import { Footnote, ListGroup, ListRow } from '../../ui/list';
 import { OnboardingStep } from './onboarding-step';
 import { useOnboardingStep } from './use-onboarding-step';
 
 function RequestedData(): ReactElement {
   const { t } = useTranslation();
   const store = useHealthStoreName();
-  const settings = useSettings();
-  const updateSettings = useUpdateSettings();
   return (
     <>
       <ListGroup>
@@ -34,18 +30,7 @@ function RequestedData(): ReactElement {
           subtitle={t('health.onboarding.body.message')}
         />
       </ListGroup>
-      <SectionHeader title={t('health.sections.optional')} />
-      <ListGroup>
-        {OPTIONAL_HEALTH_METRICS.map((metric) => (
-          <SwitchRow
-            key={metric}
-            iconStyle={METRIC_STYLES[metric]}
-            title={t(`health.metrics.${metric}`)}
-            isOn={settings[SWITCH_SETTING_KEYS[metric]]}
-            onChange={(isOn) => updateSettings({ [SWITCH_SETTING_KEYS[metric]]: isOn })}
-          />
-        ))}
-      </ListGroup>
+      <HealthMetricSwitches />
       <Footnote>{t('health.readOnlyNote', { store })}</Footnote>
     </>
   );

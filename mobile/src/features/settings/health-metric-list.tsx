@@ -1,27 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HealthMetricSwitches } from '../../components/health-metric-switches';
 import { METRIC_STYLES } from '../../components/icon-styles';
-import {
-  CORE_HEALTH_METRICS,
-  OPTIONAL_HEALTH_METRICS,
-  SWITCH_SETTING_KEYS,
-  type HealthMetric,
-  type OptionalHealthMetric,
-} from '../../domain/health-metrics';
+import { CORE_HEALTH_METRICS, type HealthMetric } from '../../domain/health-metrics';
 import { useHealthAccess, useHealthSyncStates } from '../../hooks/use-health-access';
 import { useHealthStoreActions } from '../../hooks/use-health-store';
-import { useUpdateSettings } from '../../hooks/use-settings';
 import { Icon } from '../../ui/icon';
 import { ListGroup, ListRow, SectionHeader } from '../../ui/list';
-import { SwitchRow } from '../../ui/switch-row';
 
 export function HealthMetricList(): ReactElement {
   const { t } = useTranslation();
   const { getMetricState, getDenialText } = useHealthAccess();
   const syncStates = useHealthSyncStates();
   const { requestAccess } = useHealthStoreActions();
-  const updateSettings = useUpdateSettings();
 
   function describeState(metric: HealthMetric): string {
     const state = getMetricState(metric);
@@ -30,11 +22,6 @@ export function HealthMetricList(): ReactElement {
     if (state === 'failed') return t('health.metricStates.failed');
     const hasRecords = syncStates.some((sync) => sync.metric === metric && sync.recordKeys.length > 0);
     return getDenialText(metric) ?? t(`health.metricStates.${hasRecords ? 'synced' : 'noRecentData'}`);
-  }
-
-  async function setMetricEnabled(metric: OptionalHealthMetric, isOn: boolean): Promise<void> {
-    const isSaved = await updateSettings({ [SWITCH_SETTING_KEYS[metric]]: isOn });
-    if (isSaved && isOn) await requestAccess([metric]);
   }
 
   return (
@@ -51,19 +38,7 @@ export function HealthMetricList(): ReactElement {
           />
         ))}
       </ListGroup>
-      <SectionHeader title={t('health.sections.optional')} />
-      <ListGroup>
-        {OPTIONAL_HEALTH_METRICS.map((metric) => (
-          <SwitchRow
-            key={metric}
-            iconStyle={METRIC_STYLES[metric]}
-            title={t(`health.metrics.${metric}`)}
-            subtitle={describeState(metric)}
-            isOn={getMetricState(metric) !== 'switchedOff'}
-            onChange={(isOn) => setMetricEnabled(metric, isOn)}
-          />
-        ))}
-      </ListGroup>
+      <HealthMetricSwitches describeState={describeState} onEnable={(metric) => requestAccess([metric])} />
     </>
   );
 }

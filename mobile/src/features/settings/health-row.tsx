@@ -11,7 +11,7 @@ function useStatusText(): string {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { status, lastSyncedAt, isSyncing } = useHealthConnection();
-  if (isSyncing) return t('health.syncing');
+  if (isSyncing || status === 'pending') return t('health.syncing');
   switch (status) {
     case 'connected':
       return lastSyncedAt === null ? t('common.on') : formatTime(getMinuteOfDay(new Date(lastSyncedAt)));

@@ -33,6 +33,7 @@ export const health = {
   lastSync: 'Last synced: {{time}}',
   metricStates: { synced: 'Up to date', noRecentData: 'No recent data', failed: 'Couldn’t read' },
   connections: {
+    pending: { title: 'Reading from {{store}}', message: 'The first sync can take a moment.' },
     connected: {
       title: 'Connected to {{store}}',
       message: 'Syncs each time you open the app.',

@@ -35,6 +35,7 @@ export const health: typeof english = {
   lastSync: '最終同期：{{time}}',
   metricStates: { synced: '同期済み', noRecentData: '最近のデータなし', failed: '読み取りに失敗' },
   connections: {
+    pending: { title: '{{store}}から読み取り中', message: '初回の同期には少し時間がかかります。' },
     connected: {
       title: '{{store}}と連携中',
       message: 'アプリを開くたびに同期します。',
