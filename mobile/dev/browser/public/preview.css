@@ -25,6 +25,9 @@ body {
   outline: none;
 }
 
+#root ::selection {
+  background: #0f988440;
+}
 #root textarea {
   field-sizing: content;
 }

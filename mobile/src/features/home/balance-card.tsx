@@ -86,7 +86,9 @@ export function BalanceCard({ summary }: { summary: DailySummary }): ReactElemen
         >
           <GaugeLabel balanceKcal={balanceKcal} caption={t('home.kcalSoFar')} />
         </Gauge>
-        <Row gap="sm" align="flex-start" justify="space-between" style={styles.totals}>
+      </Touchable>
+      <Column accessible>
+        <Row gap="sm" align="flex-start" justify="space-between">
           <EnergyTotal metric="intake" kcal={intakeKcal} />
           <EnergyTotal metric="expenditure" kcal={expenditureKcal} />
         </Row>
@@ -101,7 +103,7 @@ export function BalanceCard({ summary }: { summary: DailySummary }): ReactElemen
             })}
           </Text>
         </Row>
-      </Touchable>
+      </Column>
       <Separator />
       <NutrientBars summary={summary} />
       {isSheetOpen && <BalanceSheet summary={summary} onClose={() => setIsSheetOpen(false)} />}
@@ -127,7 +129,6 @@ export function FirstRunCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
-  totals: { marginTop: SPACING.sm },
   total: { flexShrink: 1 },
   legend: { gap: 6 },
   details: { columnGap: SPACING.md },
