@@ -18,3 +18,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({}));
 const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
 jest.requireActual('react-native-reanimated').setUpTests();
 warnSpy.mockRestore();
+
+// react-native-sortables passes dependency arrays to Reanimated's hooks, and needs a native view tag
+// that Jest does not have. Every other warning is still printed.
+const SORTABLES_WARNING = /Dependencies should only be used on the web|not initialized in useScrollOffset/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!SORTABLES_WARNING.test(String(message))) printWarning(message, ...details);
+};

@@ -66,11 +66,13 @@ export function DailyGuideCard({
           <Text role="heading" variant="title" style={styles.title}>
             {t('home.guide.title')}
           </Text>
-          <ValueText
-            value={formatNumber(Math.abs(remainingKcal))}
-            unit={t(remainingKcal < 0 ? 'home.guide.overGoal' : 'common.units.kcal')}
-          />
-          {headerAction}
+          <Row gap="sm" style={styles.value}>
+            <ValueText
+              value={formatNumber(Math.abs(remainingKcal))}
+              unit={t(remainingKcal < 0 ? 'home.guide.overGoal' : 'common.units.kcal')}
+            />
+            {headerAction}
+          </Row>
         </Row>
         <NextMealRow overview={overview} />
         {nextMealAction}
@@ -90,5 +92,6 @@ export function DailyGuideCard({
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   title: { flexGrow: 1 },
+  value: { flexShrink: 1 },
   lastRow: { paddingBottom: 6 },
 });

@@ -11,7 +11,7 @@ import { MAX_AXIS_FONT_SCALE } from './use-chart-layout';
 const LABEL_HEIGHT = 18;
 const X_LABEL_WIDTH = 72;
 /** How far the box of an x label may reach into the card's padding. */
-const MAX_X_LABEL_OVERHANG = 28;
+const MAX_X_LABEL_OVERHANG = 32;
 
 interface AxisLabelProps {
   text: string;

@@ -42,7 +42,7 @@ export function ChartLegend({ items }: { items: readonly LegendItem[] }): ReactE
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACING.md, rowGap: SPACING.xs },
+  legend: { columnGap: 10, rowGap: SPACING.xs },
   item: { gap: 5, maxWidth: '100%' },
   dot: { width: 8, height: 8, borderRadius: 4 },
   ring: { width: 7, height: 7, borderRadius: 4, borderWidth: 1.2 },

@@ -53,12 +53,13 @@ export function LineChart(props: LineChartProps): ReactElement {
   } = props;
 
   function renderLineAndMarkers(layout: ChartLayout, inspectedIndex: number | null): ReactElement {
+    const variants = markers.map(({ variant }, index) => (index === inspectedIndex ? 'emphasized' : variant));
     return (
       <>
         {points.length > 1 && <GraphLine layout={layout} points={points} color={color} />}
         <Svg width={layout.width + SPACING.sm} height={layout.height} style={styles.markers}>
           {markers.map((marker, index) => {
-            const variant = index === inspectedIndex ? 'emphasized' : marker.variant;
+            const variant = variants[index];
             const markProps = { point: marker, color: marker.color ?? color, isPartial: marker.isPartial };
             return variant && <PointMark key={index} layout={layout} variant={variant} {...markProps} />;
           })}

@@ -19,7 +19,8 @@ export interface ValueAxis {
 type Extent = [low: number, high: number];
 
 const USUAL_TICK_COUNT = 3;
-const MAX_TICK_COUNT = 5;
+const FINER_TICK_COUNT = 5;
+const MAX_TICK_COUNT = 6;
 /** A goal further from the data than this many times the data's span would flatten the series. */
 const MAX_GOAL_DISTANCE_RATIO = 2;
 const PADDING_RATIO = 0.08;
@@ -39,8 +40,8 @@ function getDataExtent({ values, minSpan, includesZero }: ValueAxisInput): Exten
 function chooseTickCount(minValue: number, maxValue: number): number {
   const countTicks = (hint: number): number => listTicks(minValue, maxValue, hint).length;
   const needsFinerStep =
-    countTicks(USUAL_TICK_COUNT) < USUAL_TICK_COUNT && countTicks(MAX_TICK_COUNT) <= MAX_TICK_COUNT;
-  return needsFinerStep ? MAX_TICK_COUNT : USUAL_TICK_COUNT;
+    countTicks(USUAL_TICK_COUNT) < USUAL_TICK_COUNT && countTicks(FINER_TICK_COUNT) <= MAX_TICK_COUNT;
+  return needsFinerStep ? FINER_TICK_COUNT : USUAL_TICK_COUNT;
 }
 
 /** Returns an axis with round ticks that covers `values` and the goals near them. */
