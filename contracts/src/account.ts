@@ -4,7 +4,7 @@ export const FREE_DAILY_ALLOWANCE = 5;
 export const PLUS_DAILY_ALLOWANCE = 50;
 
 const PLANS = ['free', 'trial', 'plus'] as const;
-export type Plan = (typeof PLANS)[number];
+type Plan = (typeof PLANS)[number];
 
 export interface Entitlement {
   plan: Plan;

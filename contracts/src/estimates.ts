@@ -5,7 +5,7 @@ import { aiRequestKeys, sourcesSchema, type AiRequest, type Source } from './ai-
 export const MAX_DESCRIPTION_LENGTH = 500;
 export const MAX_COMMENT_LENGTH = 200;
 export const MAX_COMMENT_COUNT = 10;
-export const MAX_PHOTO_BASE64_LENGTH = 2_000_000;
+const MAX_PHOTO_BASE64_LENGTH = 2_000_000;
 
 const CONFIDENCE_LEVELS = ['low', 'medium', 'high'] as const;
 export type Confidence = (typeof CONFIDENCE_LEVELS)[number];

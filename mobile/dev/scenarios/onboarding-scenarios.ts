@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { Scenario, ScenariosByName, ScenarioStep } from './scenario';
 import { setUpFirstLaunch } from './set-ups';
 
-export function listProfileSteps(t: TFunction, birthYear = '1987'): ScenarioStep[] {
+function listProfileSteps(t: TFunction, birthYear = '1987'): ScenarioStep[] {
   return [
     { press: t('onboarding.welcome.start') },
     { press: t('fields.sexes.male') },
@@ -12,7 +12,7 @@ export function listProfileSteps(t: TFunction, birthYear = '1987'): ScenarioStep
   ];
 }
 
-export function listGoalSteps(t: TFunction, birthYear?: string): ScenarioStep[] {
+function listGoalSteps(t: TFunction, birthYear?: string): ScenarioStep[] {
   return [
     ...listProfileSteps(t, birthYear),
     { press: t('health.onboarding.skip') },

@@ -6,7 +6,7 @@ import type { Profile } from './profile';
 import { calculateBasalKcal, resolveRestingEnergy, type RestingEnergy } from './resting-energy';
 
 /** The sum over the meals that state this nutrient. */
-export interface NutrientTotal {
+interface NutrientTotal {
   /** Null if no meal states it. */
   grams: number | null;
   coveredMealCount: number;
@@ -18,7 +18,7 @@ export interface MealTotals extends Record<Nutrient, NutrientTotal> {
   kcal: number;
 }
 
-export interface ExerciseTotals {
+interface ExerciseTotals {
   kcal: number;
   untrackedKcal: number;
   durationMinutes: number;

@@ -2,7 +2,7 @@ import type { LocalDate } from './local-date';
 import { calculateAge, type Profile, type Sex } from './profile';
 
 /** `dailyLifeEstimate` includes everyday movement, because no device measured it. */
-export type RestingSource = 'health' | 'basalEstimate' | 'dailyLifeEstimate';
+type RestingSource = 'health' | 'basalEstimate' | 'dailyLifeEstimate';
 
 export interface RestingEnergy {
   kcal: number;

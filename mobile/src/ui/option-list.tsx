@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconStyle } from './icon';
 import { ListGroup, ListRow } from './list';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   iconStyle?: IconStyle;
