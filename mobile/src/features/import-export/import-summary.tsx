@@ -66,11 +66,16 @@ export function ImportSummary({
           <EntryCounts meals={meals.length} exercises={exercises.length} weights={weights.length} />
           {minWeightKg !== undefined && (
             <Text variant="label" weight="regular" color="textSecondary">
-              {t('importExport.import.weightRange', {
-                min: formatWeight(minWeightKg),
-                max: formatWeight(maxWeightKg),
-                unit: weightUnit,
-              })}
+              {t(
+                minWeightKg === maxWeightKg
+                  ? 'importExport.import.singleWeight'
+                  : 'importExport.import.weightRange',
+                {
+                  min: formatWeight(minWeightKg),
+                  max: formatWeight(maxWeightKg),
+                  unit: weightUnit,
+                },
+              )}
             </Text>
           )}
         </Column>

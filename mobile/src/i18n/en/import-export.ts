@@ -65,6 +65,7 @@ export const importExport = {
     entryUnit_one: 'new entry',
     entryUnit_other: 'new entries',
     dateRange: '{{start}} – {{end}}',
+    singleWeight: 'Weight: {{min}} {{unit}}',
     weightRange: 'Weights from {{min}} to {{max}} {{unit}}',
     duplicates_one: '{{formattedCount}} entry is already here and won’t be added again.',
     duplicates_other: '{{formattedCount}} entries are already here and won’t be added again.',

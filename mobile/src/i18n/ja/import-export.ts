@@ -15,7 +15,7 @@ export const importExport: typeof english = {
   import: {
     section: 'インポート',
     title: 'CSV取り込み',
-    rowSubtitle: 'ほかのアプリ、体組成計、表計算ソフトから',
+    rowSubtitle: 'ほかのアプリや体組成計から',
     heading: 'これまでの記録を引き継ぐ',
     message: 'CSVファイルから食事・運動・体重を追加します。取り込む前に内容を確認できます。',
     sourcesTitle: '対応しているアプリ',
@@ -63,6 +63,7 @@ export const importExport: typeof english = {
     entryUnit_one: '件の新しい記録',
     entryUnit_other: '件の新しい記録',
     dateRange: '{{start}}〜{{end}}',
+    singleWeight: '体重 {{min}} {{unit}}',
     weightRange: '体重の範囲 {{min}}〜{{max}} {{unit}}',
     duplicates_one: '登録済みの{{formattedCount}}件は追加しません。',
     duplicates_other: '登録済みの{{formattedCount}}件は追加しません。',
