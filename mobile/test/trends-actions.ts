@@ -1,7 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
 import type { ScenarioContext } from '../dev/scenarios/scenario';
 import { listCardConfigs, saveCardConfigs } from '../src/database/card-configs';
 import type { CardConfig, CardId } from '../src/domain/card-configs';
+import { pressButton } from './user-actions';
+
+/** The tab navigator sets state 32 ms after a switch, which must happen inside `act`. */
+const TAB_TRANSITION_MS = 50;
+
+export async function openTrends() {
+  await pressButton('Trends');
+  await act(() => delay(TAB_TRANSITION_MS));
+}
 
 /** Hides every other card, so that a query finds only this card's text. */
 export function showOnlyCard(

@@ -2,7 +2,7 @@ import type { Bucket } from './chart-buckets';
 import { calculateExpenditureGoal, type Goals } from './goals';
 import { calculateStatistics, METRIC_SELECTORS, type Metric, type MetricStatistics } from './metrics';
 
-export type GoalSelector = (goals: Goals) => number | null;
+type GoalSelector = (goals: Goals) => number | null;
 
 export const GOAL_SELECTORS = {
   balance: (goals) => goals.balanceKcal,
@@ -38,7 +38,7 @@ function calculateMeanGoal({ summaries }: Bucket, selectGoal: GoalSelector): num
 }
 
 /** Returns the mean of the goals in force on each bucket's days. Today's goal continues into the future. */
-export function listBucketGoals(buckets: readonly Bucket[], selectGoal: GoalSelector): (number | null)[] {
+function listBucketGoals(buckets: readonly Bucket[], selectGoal: GoalSelector): (number | null)[] {
   const latestSummary = buckets.findLast(({ summaries }) => summaries.length > 0)?.summaries.at(-1);
   const futureGoal = latestSummary ? selectGoal(latestSummary.goals) : null;
   return buckets.map((bucket) =>

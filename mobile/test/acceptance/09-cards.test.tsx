@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../render-app';
+import { openTrends } from '../trends-actions';
 import { performAccessibilityAction, pressButton, setSwitch } from '../user-actions';
 
 function listCardTitles() {
@@ -10,7 +11,7 @@ function listCardTitles() {
 
 it('keeps Water hidden and Weight at the top after a relaunch', async () => {
   const { relaunchApp } = await renderApp();
-  await pressButton('Trends');
+  await openTrends();
   await waitFor(() => expect(listCardTitles()).toEqual(['Balance', 'Weight', 'Sleep', 'Water']));
 
   await pressButton('Edit cards');
@@ -18,7 +19,7 @@ it('keeps Water hidden and Weight at the top after a relaunch', async () => {
   await performAccessibilityAction('Reorder Weight', 'moveToTop');
   await pressButton('Done');
   await relaunchApp();
-  await pressButton('Trends');
+  await openTrends();
 
   await waitFor(() => expect(listCardTitles()).toEqual(['Weight', 'Balance', 'Sleep']));
 });

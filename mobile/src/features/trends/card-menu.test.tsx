@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { PLUS_ENTITLEMENT, setUpAccount } from '../../../dev/scenarios/account-set-ups';
 import { buildMealEntry } from '../../../dev/seeds/builders';
 import { renderApp } from '../../../test/render-app';
-import { inspectChart, showOnlyCard } from '../../../test/trends-actions';
+import { inspectChart, openTrends, showOnlyCard } from '../../../test/trends-actions';
 import { fillField, pressButton, selectOption } from '../../../test/user-actions';
 import { listCardConfigs } from '../../database/card-configs';
 import type { CardConfig } from '../../domain/card-configs';
@@ -24,7 +24,7 @@ async function openIntakeCard(config: Partial<CardConfig> = {}) {
       });
     },
   });
-  await pressButton('Trends');
+  await openTrends();
   return app;
 }
 

@@ -3,7 +3,7 @@ import { setUpHiddenCards } from '../../../dev/scenarios/trends-set-ups';
 import { buildGoals, buildHealthDay, buildMealEntry, buildWeightEntry } from '../../../dev/seeds/builders';
 import type { SeedRecords } from '../../../dev/seeds/seed-records';
 import { renderApp } from '../../../test/render-app';
-import { inspectChart, showOnlyCard } from '../../../test/trends-actions';
+import { inspectChart, openTrends, showOnlyCard } from '../../../test/trends-actions';
 import { pressButton, selectOption } from '../../../test/user-actions';
 import type { CardId } from '../../domain/card-configs';
 import { convertToKg } from '../../domain/units';
@@ -24,7 +24,7 @@ const WEEK_RECORDS = {
 
 async function openCard(cardId: CardId, records: SeedRecords = {}) {
   await renderApp({ records, setUp: (context) => showOnlyCard(context, cardId) });
-  await pressButton('Trends');
+  await openTrends();
 }
 
 describe('periods', () => {
@@ -175,7 +175,7 @@ describe('states', () => {
 
   it('leads to Edit cards when all cards are hidden', async () => {
     await renderApp({ setUp: setUpHiddenCards });
-    await pressButton('Trends');
+    await openTrends();
 
     await pressButton('Choose cards');
 

@@ -44,7 +44,7 @@ export const trends: typeof english = {
     terms: '摂取 {{intake}} − 消費 {{expenditure}}',
     total: '合計',
     dailyAverage: '1日平均',
-    weightEquivalent: '体重換算の目安',
+    weightEquivalent: '体重換算',
     goalMet: '目標達成',
     goalMetUnit_one: '/ {{count}}日',
     goalMetUnit_other: '/ {{count}}日',

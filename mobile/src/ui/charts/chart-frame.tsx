@@ -14,7 +14,7 @@ import { useChartLayout } from './use-chart-layout';
 import { calculateValueAxis } from './value-axis';
 
 /** `inspectedIndex` is the index in `inspection.xValues` of the item whose tooltip is shown. */
-export type RenderLayer = (layout: ChartLayout, inspectedIndex: number | null) => ReactNode;
+type RenderLayer = (layout: ChartLayout, inspectedIndex: number | null) => ReactNode;
 
 interface ChartFrameProps extends BaseChartProps {
   /** Every value that the axis must cover. */
