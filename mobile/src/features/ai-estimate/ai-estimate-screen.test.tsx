@@ -67,6 +67,19 @@ it('blocks a description of more than 500 characters', async () => {
   expect(screen.getByRole('button', { name: 'Estimate' })).toBeDisabled();
 });
 
+it('returns the same text to Add Entry a second time', async () => {
+  await renderAppWithAi({ isOnline: false });
+  await openAiEstimate('Ramen');
+  await pressButton('Enter by hand');
+  await fillField('Name', '');
+  await pressButton('Estimate with AI');
+  await fillField('What did you eat?', 'Ramen');
+
+  await pressButton('Enter by hand');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Ramen');
+});
+
 it('asks before an estimate is discarded', async () => {
   await renderAppWithAi();
   await openAiEstimate('Beef bowl');

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { PropsWithChildren, ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { EstimateDraft } from '../../database/estimate-drafts';
 import { usePickPhoto } from '../../hooks/use-pick-photo';
+import type { PhotoResult } from '../../services/photo-picker';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
@@ -25,10 +26,15 @@ export function MealEstimateButtons({ children }: PropsWithChildren): ReactEleme
     return { description: foodName, localDate: time.localDate, slot };
   }
 
+  function openEstimate(photoResult?: PhotoResult): void {
+    // Add Entry applies `foodName` when it changes, and AI Estimate can return the same name twice.
+    navigation.dispatch(CommonActions.setParams({ foodName: undefined }));
+    navigation.navigate('AiEstimate', { draft: readDraft(), photoResult });
+  }
+
   async function estimateFromCamera(): Promise<void> {
-    const draft = readDraft();
-    const photoResult = await pickPhoto('camera', draft);
-    if (photoResult.status !== 'cancelled') navigation.navigate('AiEstimate', { draft, photoResult });
+    const photoResult = await pickPhoto('camera', readDraft());
+    if (photoResult.status !== 'cancelled') openEstimate(photoResult);
   }
 
   return (
@@ -39,7 +45,7 @@ export function MealEstimateButtons({ children }: PropsWithChildren): ReactEleme
           icon={isNarrowScreen ? undefined : Sparkles}
           tone="secondary"
           isCompact
-          onPress={() => navigation.navigate('AiEstimate', { draft: readDraft() })}
+          onPress={() => openEstimate()}
         />
       </Column>
       <IconButton

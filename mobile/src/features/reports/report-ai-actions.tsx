@@ -18,7 +18,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { useLocalQuery } from '../../hooks/use-local-query';
 import { useNow } from '../../hooks/use-now';
 import { useServices } from '../../hooks/use-services';
-import { TextButton } from '../../ui/button';
+import { Button, TextButton } from '../../ui/button';
 import { Card, CardHeader } from '../../ui/card';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -87,7 +87,7 @@ export function ReportAiActions({ period }: { period: Period }): ReactElement | 
   return (
     <>
       <AiSummaryCard key={period.size + period.startDate} report={report} />
-      <AiButton
+      <Button
         label={t('ai.report.ask')}
         icon={MessageCircle}
         tone="secondary"

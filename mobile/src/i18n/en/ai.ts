@@ -40,7 +40,7 @@ export const ai = {
   meal: {
     title: 'AI estimate',
     description: 'What did you eat?',
-    photoDescription: 'Add a name (optional)',
+    photoDescription: 'Name (optional)',
     takePhoto: 'Take a photo',
     choosePhoto: 'Choose a photo',
     photo: 'Photo of the meal',

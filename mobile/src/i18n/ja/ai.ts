@@ -12,7 +12,7 @@ export const ai: typeof english = {
   linkFailed: 'リンクを開けませんでした',
   tooLong: '{{max}}文字以内で入力してください',
   confidence: { low: '確度は低めです', medium: '確度は中程度です', high: '確度は高めです' },
-  reportTitles: { day: '日次レポート', week: '週間レポート', month: '月間レポート' },
+  reportTitles: { day: '日次レポート', week: '週次レポート', month: '月次レポート' },
   allowance: {
     short: '残り{{remainingCount}}/{{dailyCount}}回',
     long: '今日の残り{{remainingCount}}/{{dailyCount}}回',
