@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../render-app';
 import { openTrends } from '../trends-actions';
-import { performAccessibilityAction, pressButton, setSwitch } from '../user-actions';
+import { performAccessibilityAction, pressButton } from '../user-actions';
 
 function listCardTitles() {
   return screen
@@ -15,7 +15,8 @@ it('keeps Water hidden and Weight at the top after a relaunch', async () => {
   await waitFor(() => expect(listCardTitles()).toEqual(['Balance', 'Weight', 'Sleep', 'Water']));
 
   await pressButton('Edit cards');
-  await setSwitch('Water', false);
+  // Testing Library finds Android's switch by its label, but not by its role.
+  await fireEvent(await screen.findByLabelText('Water'), 'valueChange', false);
   await performAccessibilityAction('Reorder Weight', 'moveToTop');
   await pressButton('Done');
   await relaunchApp();
