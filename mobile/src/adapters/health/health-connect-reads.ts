@@ -77,7 +77,25 @@ async function aggregateByDay<Type extends AggregateResultRecordType>(
     .filter(({ value }) => value > 0);
 }
 
-/** Uses recorded rates, because without any the aggregate is derived from a default body. */
+function readActiveEnergy(dateRange: DateRange): Promise<DailyTotal[]> {
+  return aggregateByDay(
+    'ActiveCaloriesBurned',
+    dateRange,
+    (result) => result.ACTIVE_CALORIES_TOTAL.inKilocalories,
+  );
+}
+
+/** Includes today if yesterday has active energy, as `summarizeDay` does. */
+async function listDatesWithActiveEnergy(dateRange: DateRange, today: LocalDate): Promise<LocalDate[]> {
+  const dates = new Set((await readActiveEnergy(dateRange)).map(({ localDate }) => localDate));
+  if (dates.has(addDays(today, -1))) dates.add(today);
+  return listDates(dateRange).filter((localDate) => dates.has(localDate));
+}
+
+/**
+ * Uses recorded rates, because without any the aggregate is derived from a default body. A rate excludes
+ * all movement, so a day without active energy gets no value and keeps the estimate that includes it.
+ */
 async function readRestingEnergy(dateRange: DateRange, now: Date): Promise<DailyTotal[]> {
   const historyStartDate = getHistoryStartDate(now);
   const startDate = dateRange.startDate < historyStartDate ? dateRange.startDate : historyStartDate;
@@ -87,7 +105,8 @@ async function readRestingEnergy(dateRange: DateRange, now: Date): Promise<Daily
     kcalPerDay: basalMetabolicRate.inKilocaloriesPerDay,
   }));
   const today = getLocalDate(now);
-  return listDates(dateRange).flatMap((localDate) => {
+  const dates = await listDatesWithActiveEnergy(dateRange, today);
+  return dates.flatMap((localDate) => {
     const rate = rates.findLast((candidate) => candidate.localDate <= localDate);
     if (!rate || countDaysBetween(rate.localDate, localDate) > MAX_BASAL_RATE_AGE_DAYS) return [];
     const elapsedFraction = localDate === today ? getMinuteOfDay(now) / MINUTES_PER_DAY : 1;
@@ -102,11 +121,7 @@ export function readDailyTotals(
 ): Promise<DailyTotal[]> {
   switch (metric) {
     case 'activeEnergy':
-      return aggregateByDay(
-        'ActiveCaloriesBurned',
-        dateRange,
-        (result) => result.ACTIVE_CALORIES_TOTAL.inKilocalories,
-      );
+      return readActiveEnergy(dateRange);
     case 'restingEnergy':
       return readRestingEnergy(dateRange, now);
     case 'steps':

@@ -24,10 +24,6 @@ function buildBucket(localDate: string, result: object) {
   return { startTime: `${localDate}T00:00`, result: { dataOrigins: [], ...result } };
 }
 
-function buildBasalRate(time: string, inKilocaloriesPerDay: number) {
-  return { time, basalMetabolicRate: { inKilocaloriesPerDay } };
-}
-
 function buildSleepPeriod(startHour: number, endHour: number) {
   return { startTime: `2027-01-13T${startHour}:00:00Z`, endTime: `2027-01-13T${endHour}:00:00Z` };
 }
@@ -99,26 +95,72 @@ it('omits a day whose total is 0', async () => {
   expect(await store.readDailyTotals('steps', DATE_RANGE)).toEqual([]);
 });
 
-it('uses the latest basal rate for each day and prorates today', async () => {
-  const records = [
-    buildBasalRate('2027-01-05T22:00:00Z', 1500),
-    buildBasalRate('2027-01-12T22:00:00Z', 1540),
-  ];
-  healthConnect.readRecords.mockResolvedValue({ records });
+describe('resting energy', () => {
+  function grantRecordTypes(recordTypes: string[]) {
+    const permissions = recordTypes.map((recordType) => ({ accessType: 'read', recordType }));
+    healthConnect.getGrantedPermissions.mockResolvedValue(permissions);
+  }
 
-  expect(await store.readDailyTotals('restingEnergy', DATE_RANGE)).toEqual([
-    { localDate: '2027-01-12', value: 1500 },
-    { localDate: '2027-01-13', value: 1540 },
-    { localDate: '2027-01-14', value: 770 },
-  ]);
-});
+  function mockBasalRates(kcalPerDayByTime: Record<string, number>) {
+    const records = Object.entries(kcalPerDayByTime).map(([time, inKilocaloriesPerDay]) => ({
+      time,
+      basalMetabolicRate: { inKilocaloriesPerDay },
+    }));
+    healthConnect.readRecords.mockResolvedValue({ records });
+  }
 
-it('stops using a basal rate after 21 days', async () => {
-  healthConnect.readRecords.mockResolvedValue({ records: [buildBasalRate('2026-12-22T03:00:00Z', 1500)] });
+  function mockActiveEnergy(dates: string[]) {
+    const result = { ACTIVE_CALORIES_TOTAL: { inKilocalories: 400 } };
+    healthConnect.aggregateGroupByPeriod.mockResolvedValue(dates.map((date) => buildBucket(date, result)));
+  }
 
-  expect(await store.readDailyTotals('restingEnergy', DATE_RANGE)).toEqual([
-    { localDate: '2027-01-12', value: 1500 },
-  ]);
+  beforeEach(() => {
+    grantRecordTypes(['BasalMetabolicRate', 'ActiveCaloriesBurned']);
+    mockBasalRates({ '2027-01-05T22:00:00Z': 1500 });
+    mockActiveEnergy(['2027-01-12', '2027-01-13', '2027-01-14']);
+  });
+
+  it('uses the latest basal rate for each day and prorates today', async () => {
+    mockBasalRates({ '2027-01-05T22:00:00Z': 1500, '2027-01-12T22:00:00Z': 1540 });
+
+    expect(await store.readDailyTotals('restingEnergy', DATE_RANGE)).toEqual([
+      { localDate: '2027-01-12', value: 1500 },
+      { localDate: '2027-01-13', value: 1540 },
+      { localDate: '2027-01-14', value: 770 },
+    ]);
+  });
+
+  it('stops using a basal rate after 21 days', async () => {
+    mockBasalRates({ '2026-12-22T03:00:00Z': 1500 });
+
+    expect(await store.readDailyTotals('restingEnergy', DATE_RANGE)).toEqual([
+      { localDate: '2027-01-12', value: 1500 },
+    ]);
+  });
+
+  it.each([
+    ['no day without active energy', [], []],
+    ['only the day with active energy', ['2027-01-12'], ['2027-01-12']],
+    ['today when yesterday has active energy', ['2027-01-13'], ['2027-01-13', '2027-01-14']],
+  ])('applies a basal rate to %s', async (_, activeDates, expectedDates) => {
+    mockActiveEnergy(activeDates);
+
+    const totals = await store.readDailyTotals('restingEnergy', DATE_RANGE);
+
+    expect(totals.map(({ localDate }) => localDate)).toEqual(expectedDates);
+  });
+
+  it('applies no basal rate while active energy is denied', async () => {
+    grantRecordTypes(['BasalMetabolicRate']);
+
+    expect(await store.readDailyTotals('restingEnergy', DATE_RANGE)).toEqual([]);
+  });
+
+  it('has no readable history while active energy is denied', async () => {
+    grantRecordTypes(['BasalMetabolicRate']);
+
+    expect(await store.getHistoryStartDate('restingEnergy')).toBe('2027-01-14');
+  });
 });
 
 it.each([

@@ -9,6 +9,7 @@ import {
   type RecordType,
 } from 'react-native-health-connect';
 import type { HealthMetric, HealthPermission } from '../../domain/health-metrics';
+import { getLocalDate } from '../../domain/local-date';
 import type { HealthAvailability, HealthStore } from '../../services/health-store';
 import type { Services } from '../../services/services';
 import {
@@ -54,6 +55,11 @@ async function getPermission(metric: HealthMetric): Promise<HealthPermission> {
   return isGranted ? 'granted' : 'denied';
 }
 
+/** Resting energy is derived from the basal rate and active energy, so it needs both permissions. */
+async function isMissingRelatedPermission(metric: HealthMetric): Promise<boolean> {
+  return metric === 'restingEnergy' && (await getPermission('activeEnergy')) !== 'granted';
+}
+
 async function requestPermissions(metrics: readonly HealthMetric[]): Promise<void> {
   // The library does not catch the error that an empty request raises.
   if (metrics.length === 0) return;
@@ -74,8 +80,15 @@ export function createHealthConnectStore({ clock, device }: Pick<Services, 'cloc
     getAvailability,
     getPermission,
     requestPermissions,
-    getHistoryStartDate: async () => getHistoryStartDate(clock.getNow()),
-    readDailyTotals: (metric, dateRange) => readDailyTotals(metric, dateRange, clock.getNow()),
+    async getHistoryStartDate(metric) {
+      // A sync keeps the stored values of the days before this date.
+      if (await isMissingRelatedPermission(metric)) return getLocalDate(clock.getNow());
+      return getHistoryStartDate(clock.getNow());
+    },
+    async readDailyTotals(metric, dateRange) {
+      if (await isMissingRelatedPermission(metric)) return [];
+      return readDailyTotals(metric, dateRange, clock.getNow());
+    },
     readSleepIntervals,
     readSamples,
     async openSystemApp() {
