@@ -2,8 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { publishDailyState } from '../actions/publish-daily-state';
 import type { NotificationPermission } from '../services/notification-scheduler';
-import { useShowToast } from '../ui/toast';
 import { useForegroundQuery } from './use-foreground-query';
+import { useReportFailure } from './use-report-failure';
 import { useAppDependencies, useServices } from './use-services';
 
 const QUERY_KEY = ['notificationPermission'];
@@ -17,15 +17,14 @@ export function useRequestNotificationPermission(): () => Promise<void> {
   const { t } = useTranslation();
   const dependencies = useAppDependencies();
   const queryClient = useQueryClient();
-  const showToast = useShowToast();
+  const reportFailure = useReportFailure();
 
   return async () => {
     try {
       await dependencies.notificationScheduler.setChannelName(t('reminders.title'));
       await dependencies.notificationScheduler.requestPermission();
     } catch (error) {
-      dependencies.crashReporter.reportError(error);
-      showToast({ message: t('reminders.requestFailed'), isError: true });
+      reportFailure(error, t('reminders.requestFailed'));
     }
     await queryClient.invalidateQueries({ queryKey: QUERY_KEY });
     await publishDailyState(dependencies);

@@ -64,6 +64,17 @@ it('shows the restored records in the widget', async () => {
   );
 });
 
+it('asks for the permission that the restored reminders need', async () => {
+  const { services } = await renderBackupScreen();
+  services.notificationScheduler.setPermission('requestable');
+  await openPickedBackup();
+
+  await confirmRestore();
+
+  await screen.findByText('Backup restored');
+  await waitFor(async () => expect(await services.notificationScheduler.getPermission()).toBe('granted'));
+});
+
 it('switches to the language of the backup', async () => {
   await renderBackupScreen({ settings: { language: 'ja' } });
   await openPickedBackup();

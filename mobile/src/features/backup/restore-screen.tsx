@@ -5,9 +5,11 @@ import { restoreBackup } from '../../actions/restore-backup';
 import type { ScreenBodyProps } from '../../components/screen-body';
 import { StackScreen } from '../../components/stack-screen';
 import type { BackupContents } from '../../database/backup-validation';
+import { getSettings } from '../../database/settings';
 import { useRefreshAccount } from '../../hooks/use-account-refresh';
 import { useHasProfile } from '../../hooks/use-has-profile';
 import { useLocalWrite } from '../../hooks/use-local-write';
+import { useRequestNotificationPermission } from '../../hooks/use-notification-permission';
 import { useAppDependencies } from '../../hooks/use-services';
 import { useShowToast } from '../../ui/toast';
 import { RestoreFlow } from './restore-flow';
@@ -27,6 +29,7 @@ export function RestoreScreen(): ReactElement {
   const hasProfile = useHasProfile();
   const runWrite = useLocalWrite();
   const refreshAccount = useRefreshAccount();
+  const requestNotificationPermission = useRequestNotificationPermission();
   const showToast = useShowToast();
   const announceReplacement = useAnnounceReplacement();
 
@@ -37,6 +40,8 @@ export function RestoreScreen(): ReactElement {
     if (hasProfile) navigation.dispatch(StackActions.popToTop());
     announceReplacement(database, 'backup.restore.restored');
     void refreshAccount();
+    // On a new phone the restore skips the onboarding step that asks for this permission.
+    if (getSettings(database).areRemindersEnabled) void requestNotificationPermission();
   }
 
   return (

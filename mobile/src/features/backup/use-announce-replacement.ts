@@ -1,8 +1,6 @@
+import { getLocalization } from '../../actions/localization';
 import type { Database } from '../../database/database';
-import { getSettings } from '../../database/settings';
-import { resolveLanguage } from '../../domain/settings';
 import { useServices } from '../../hooks/use-services';
-import { createI18n } from '../../i18n/create-i18n';
 import { useShowToast } from '../../ui/toast';
 
 type MessageKey = 'backup.restore.restored' | 'backup.deleteAll.deleted';
@@ -12,8 +10,8 @@ export function useAnnounceReplacement(): (database: Database, messageKey: Messa
   const { controls, device } = useServices();
   const showToast = useShowToast();
   return (database, messageKey) => {
-    const language = resolveLanguage(getSettings(database), device.getLanguage());
+    const { t } = getLocalization({ database, device });
     controls.playHaptic('success');
-    showToast({ message: createI18n(language).t(messageKey) });
+    showToast({ message: t(messageKey) });
   };
 }
