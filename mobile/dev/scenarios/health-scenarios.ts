@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
+import { syncHealthData } from '../../src/actions/sync-health-data';
 import { HEALTH_METRICS } from '../../src/domain/health-metrics';
 import type { NotificationPermission } from '../../src/services/notification-scheduler';
 import type { FakeHealthStore } from '../fakes/fake-health-store';
+import { TODAY } from '../seeds/builders';
 import { buildDemoDay } from '../seeds/demo-day';
 import { seedRecords } from '../seeds/seed-records';
 import type { Scenario, ScenariosByName, ScenarioStep } from './scenario';
@@ -50,6 +52,16 @@ export const HEALTH_SCENARIOS: ScenariosByName = {
   ...buildHealthScenarios('health-failed', (store) => store.failMetrics(['sleep'])),
   ...buildHealthScenarios('health-update-required', (store) => store.setAvailability('updateRequired')),
   ...buildHealthScenarios('health-unsupported', (store) => store.setAvailability('unsupported')),
+  'health-stale-energy': {
+    async setUp(context) {
+      const { database, services } = context;
+      setUpDemoDay(context);
+      setUpHealthRecords(context);
+      await syncHealthData({ ...services, database });
+      services.healthStore.failMetrics(['restingEnergy']);
+      services.clock.setNow(new Date(`${TODAY}T18:40`));
+    },
+  },
   'health-no-data': { setUp: setUpNewUser },
   'health-no-data-settings': { setUp: setUpNewUser, listSteps: listHealthSettingsSteps },
   'reminders-not-requested': buildReminderScenario('requestable'),

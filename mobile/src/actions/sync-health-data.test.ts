@@ -66,6 +66,19 @@ it.each([
   expect(findHealthSyncState(context.database, 'activeEnergy')).toMatchObject({ status });
 });
 
+it('keeps syncedAt at the last read of resting energy while other metrics sync', async () => {
+  const context = await createSyncedContext();
+  context.healthStore.setRecords({ restingEnergy: [{ localDate: TODAY, value: 1010 }] });
+  context.clock.setNow(new Date(`${TODAY}T16:00`));
+  await syncHealthData(context);
+  context.healthStore.failMetrics(['restingEnergy']);
+  context.clock.setNow(new Date(`${TODAY}T21:00`));
+
+  await syncHealthData(context);
+
+  expect(listAllDays(context.database)).toMatchObject([{ syncedAt: new Date(`${TODAY}T16:00`).getTime() }]);
+});
+
 it('syncs the other metrics when one fails', async () => {
   const context = await createHealthTestContext();
   context.healthStore.setRecords({ steps: [{ localDate: TODAY, value: 7214 }] });

@@ -29,14 +29,15 @@ export function saveDailyTotals(
   totals: readonly { localDate: LocalDate; value: number | null }[],
   syncedAt: number,
 ): void {
-  const changes = {
-    [HEALTH_DAY_FIELDS[metric]]: sql`${sql.placeholder('value')}`,
-    syncedAt: sql`${sql.placeholder('syncedAt')}`,
-  };
+  const total = { [HEALTH_DAY_FIELDS[metric]]: sql`${sql.placeholder('value')}` };
+  const timedTotal = { ...total, syncedAt: sql`${sql.placeholder('syncedAt')}` };
   const statement = database
     .insert(healthDays)
-    .values({ localDate: sql.placeholder('localDate'), ...changes })
-    .onConflictDoUpdate({ target: healthDays.localDate, set: changes })
+    .values({ localDate: sql.placeholder('localDate'), ...timedTotal })
+    .onConflictDoUpdate({
+      target: healthDays.localDate,
+      set: metric === 'restingEnergy' ? timedTotal : total,
+    })
     .prepare();
   for (const { localDate, value } of totals) statement.run({ localDate, value, syncedAt });
 }

@@ -9,7 +9,7 @@ export interface HealthDay {
   /** Sleep that ended on `localDate`. */
   sleepMinutes: number | null;
   waterMl: number | null;
-  /** Epoch milliseconds. */
+  /** When `restingKcal` was read or, without it, when the day was first stored. Epoch milliseconds. */
   syncedAt: number;
 }
 

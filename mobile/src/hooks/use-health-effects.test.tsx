@@ -24,6 +24,24 @@ it('syncs when the app returns to the foreground', async () => {
   expect(await screen.findByText('550 ml')).toBeOnTheScreen();
 });
 
+it('syncs again after 15 minutes in the foreground', async () => {
+  const { services } = await renderSyncedApp();
+  services.healthStore.setRecords({ water: [{ localDate: TODAY, value: 550 }] });
+
+  await act(async () => services.clock.setNow(new Date(`${TODAY}T15:35`)));
+
+  expect(await screen.findByText('550 ml')).toBeOnTheScreen();
+});
+
+it('states the time of the resting energy on Home after its read has failed', async () => {
+  const { services } = await renderSyncedApp();
+  services.healthStore.failMetrics(['restingEnergy']);
+
+  await act(async () => services.clock.setNow(new Date(`${TODAY}T21:00`)));
+
+  expect(await screen.findByText('Resting energy synced: Today, 15:20')).toBeOnTheScreen();
+});
+
 it('syncs when Home is pulled down', async () => {
   const { services } = await renderSyncedApp();
   services.healthStore.setRecords({ weight: [buildHealthSample({ value: 68.4 })] });

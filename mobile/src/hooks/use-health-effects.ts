@@ -1,27 +1,39 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useRef, useState } from 'react';
 import { publishDailyState } from '../actions/publish-daily-state';
-import type { LocalDate } from '../domain/local-date';
 import type { MainMealSlot } from '../domain/meal-slots';
 import { useHasProfile } from './use-has-profile';
 import { useHealthSyncStates } from './use-health-access';
 import { useSyncHealth } from './use-health-sync';
-import { useToday } from './use-now';
+import { useNow } from './use-now';
 import { useAppDependencies, useServices } from './use-services';
 
-/** Syncs on launch, on foreground, at midnight and after a restore. Each sync ends by publishing. */
+/** Today's measured energy advances only with a sync, so an open app repeats it. */
+const SYNC_INTERVAL_MINUTES = 15;
+
+function isSyncDue(lastAttemptAt: Date | null, now: Date): boolean {
+  if (lastAttemptAt === null || !isSameDay(lastAttemptAt, now)) return true;
+  return differenceInMinutes(now, lastAttemptAt) >= SYNC_INTERVAL_MINUTES;
+}
+
+/** Syncs on launch, on foreground, at intervals, at midnight and after a restore. Each sync ends by publishing. */
 function useAutomaticSync(hasProfile: boolean): void {
   const { device } = useServices();
   const syncHealth = useSyncHealth();
-  const today = useToday();
+  const now = useNow();
   const hasSyncStates = useHealthSyncStates().length > 0;
-  const lastSyncDate = useRef<LocalDate | null>(null);
+  const lastAttemptAt = useRef<Date | null>(null);
 
   useEffect(() => {
-    const isDue = lastSyncDate.current !== today || !hasSyncStates;
-    lastSyncDate.current = hasProfile ? today : null;
-    if (hasProfile && isDue) void syncHealth();
-  }, [hasProfile, hasSyncStates, today, syncHealth]);
+    if (!hasProfile) {
+      lastAttemptAt.current = null;
+    } else if (!hasSyncStates || isSyncDue(lastAttemptAt.current, now)) {
+      lastAttemptAt.current = now;
+      void syncHealth();
+    }
+  }, [hasProfile, hasSyncStates, now, syncHealth]);
 
   useEffect(() => {
     if (hasProfile) return device.subscribeToForeground(() => void syncHealth());

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { getSettings } from '../database/settings';
 import { listEnabledMetrics, type HealthMetric } from '../domain/health-metrics';
-import { useShowToast } from '../ui/toast';
 import { useSyncHealth } from './use-health-sync';
+import { useReportFailure } from './use-report-failure';
 import { useAppDependencies, useServices } from './use-services';
 
 /** Each function resolves to false, after telling the user, if the system's screen did not open. */
@@ -20,20 +20,19 @@ export function useHealthStoreName(): string {
 
 export function useHealthStoreActions(): HealthStoreActions {
   const { t } = useTranslation();
-  const { database, healthStore, crashReporter } = useAppDependencies();
+  const { database, healthStore } = useAppDependencies();
   const store = useHealthStoreName();
-  const showToast = useShowToast();
+  const reportFailure = useReportFailure();
   const syncHealth = useSyncHealth();
 
-  function reportFailure(error: unknown): false {
-    crashReporter.reportError(error);
-    showToast({ message: t('health.requestFailed', { store }), isError: true });
+  function handleFailure(error: unknown): false {
+    reportFailure(error, t('health.requestFailed', { store }));
     return false;
   }
 
   return {
     requestAccess: (metrics = listEnabledMetrics(getSettings(database))) =>
-      healthStore.requestPermissions(metrics).then(() => syncHealth(), reportFailure),
-    openSystemApp: () => healthStore.openSystemApp().then(() => true, reportFailure),
+      healthStore.requestPermissions(metrics).then(() => syncHealth(), handleFailure),
+    openSystemApp: () => healthStore.openSystemApp().then(() => true, handleFailure),
   };
 }

@@ -12,7 +12,7 @@ import { useSyncHealth } from '../../hooks/use-health-sync';
 import { IconButton } from '../../ui/icon-button';
 import { useColors } from '../../ui/theme-context';
 import { BalanceCard, FirstRunCard } from './balance-card';
-import { HealthDenialNote } from './health-denial-note';
+import { HealthSyncNote } from './health-sync-note';
 import { MetricCards } from './metric-cards';
 import { UsualMealRow } from './usual-meal-row';
 
@@ -61,7 +61,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       {overview.isFirstRun ? <FirstRunCard /> : <BalanceCard summary={overview.summary} />}
-      <HealthDenialNote metrics={['activeEnergy', 'restingEnergy']} />
+      <HealthSyncNote metrics={['activeEnergy', 'restingEnergy']} />
       {overview.isFirstRun && <MetricCards overview={overview} />}
       <DailyGuideCard overview={overview} nextMealAction={<UsualMealRow overview={overview} />} />
       {!overview.isFirstRun && <MetricCards overview={overview} />}

@@ -4,8 +4,8 @@ import type { TodayOverview } from '../../database/today-overview';
 import { useHealthConnection } from '../../hooks/use-health-connection';
 import { EqualColumns } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { HealthDenialNote } from './health-denial-note';
 import { HealthMetricCard } from './health-metric-card';
+import { HealthSyncNote } from './health-sync-note';
 import { WeightCard } from './weight-card';
 
 function SyncStatus(): ReactElement | null {
@@ -31,7 +31,7 @@ export function MetricCards({ overview }: { overview: TodayOverview }): ReactEle
         <HealthMetricCard metric="water" summary={summary} />
         <WeightCard overview={overview} />
       </EqualColumns>
-      <HealthDenialNote metrics={['weight', 'bodyFat']} />
+      <HealthSyncNote metrics={['weight', 'bodyFat']} />
       <SyncStatus />
     </>
   );

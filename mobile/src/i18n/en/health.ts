@@ -24,6 +24,7 @@ export const health = {
   },
   home: {
     syncLabel: '{{metric}} sync',
+    lastSync: '{{metric}} synced: {{time}}',
     noData: { steps: 'No steps yet', sleep: 'No sleep data', water: 'No water yet' },
     source: 'From {{store}}',
     stepGoal: '/\u00A0{{steps}}',

@@ -8,7 +8,7 @@ export const privacy = {
     ai: {
       title: 'AI requests',
       message:
-        'Only after you agree: your text, a photo, or your weight, goals and daily totals go through our server to OpenAI or Anthropic.',
+        'Only after you agree: your text, a photo, or your weight, goals and daily totals go through our server to OpenAI or Anthropic. Our server counts requests by a random ID and your time zone.',
     },
     barcode: {
       title: 'Barcodes',

@@ -19,13 +19,14 @@ export const health: typeof english = {
   readOnlyNote: '{{store}}のデータは読み取るだけで、追加や変更は行いません。',
   onboarding: {
     title: '消費を自動で記録',
-    subtitle: '{{store}}とから消費カロリーを取り込みます。',
+    subtitle: '{{store}}から消費カロリーを取り込みます。',
     energy: { title: '消費カロリー', message: '活動時と安静時のエネルギー' },
     body: { title: '体重と体脂肪率', message: '体重計やほかのアプリの記録' },
     skip: 'あとで',
   },
   home: {
     syncLabel: '{{metric}}の同期',
+    lastSync: '{{metric}}の最終同期：{{time}}',
     noData: { steps: 'データなし', sleep: 'データなし', water: 'データなし' },
     source: '{{store}}',
     stepGoal: '/\u00A0{{steps}}',

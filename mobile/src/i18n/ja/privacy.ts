@@ -10,7 +10,7 @@ export const privacy: typeof english = {
     ai: {
       title: 'AIへのリクエスト',
       message:
-        '同意した場合のみ、入力した文章、写真、体重・目標・日別の合計を、本アプリのサーバー経由でOpenAIまたはAnthropicに送信します。',
+        '同意した場合のみ、入力した文章、写真、体重・目標・日別の合計を、本アプリのサーバー経由でOpenAIまたはAnthropicに送信します。利用回数の管理には、ランダムなIDとタイムゾーンを使います。',
     },
     barcode: {
       title: 'バーコード',
