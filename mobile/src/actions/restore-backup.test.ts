@@ -1,10 +1,12 @@
 import fc from 'fast-check';
+import { PLUS_ENTITLEMENT } from '../../dev/scenarios/account-set-ups';
 import { failWeightInserts } from '../../dev/scenarios/backup-set-ups';
 import { buildHealthDay, buildMealEntry, buildWeightEntry, NOW } from '../../dev/seeds/builders';
 import type { SeedRecords } from '../../dev/seeds/seed-records';
 import { backupRowsArbitrary } from '../../test/backup-arbitraries';
 import { buildBackupDependencies, openBackupText, restoreBackupText } from '../../test/backup-dependencies';
 import { createTestDatabase } from '../../test/test-database';
+import { updateCachedAccount } from '../database/account-cache';
 import { readBackupRows, replaceAllRows } from '../database/backup-tables';
 import { createBackup } from './create-backup';
 
@@ -80,6 +82,22 @@ it.each([
 ])('%s', async (_, backupToken, expectedToken) => {
   const text = await createBackup(await createPhone({}, backupToken), PASSWORD);
   const phone = await createPhone({}, 'new-phone-token');
+
+  await restoreBackupText(phone, text, PASSWORD);
+
+  expect(await phone.installationStore.readToken()).toBe(expectedToken);
+});
+
+it.each([
+  ['keeps the token of a phone whose points have no subscription', false, 'new-phone-token'],
+  ['replaces the token of a phone whose subscription renews', true, 'old-phone-token'],
+])('%s', async (_, willRenew, expectedToken) => {
+  const text = await createBackup(await createPhone({}, 'old-phone-token'), PASSWORD);
+  const phone = await createPhone({}, 'new-phone-token');
+  updateCachedAccount(phone.database, {
+    entitlement: { ...PLUS_ENTITLEMENT, willRenew },
+    usage: { used: 0, allowance: 50, points: 35, resetsAt: 0 },
+  });
 
   await restoreBackupText(phone, text, PASSWORD);
 

@@ -1,6 +1,8 @@
 import { attempt } from 'es-toolkit/util';
+import { getCachedAccount } from '../database/account-cache';
 import { replaceAllRows } from '../database/backup-tables';
 import { validateBackupContents, type BackupContents } from '../database/backup-validation';
+import type { Database } from '../database/database';
 import { updateSettings } from '../database/settings';
 import { buildCipherParameters, type EncryptedBackup } from '../domain/backup-file';
 import type { AppDependencies } from '../services/services';
@@ -27,14 +29,22 @@ export async function openBackup(
   return contents ? { status: 'opened', contents } : { status: 'failed', reason: 'invalidContents' };
 }
 
+/** A renewing subscription identifies its account to the server. Without one, only the token does. */
+function hasPointsWithoutSubscription(database: Database): boolean {
+  const { entitlement, usage } = getCachedAccount(database);
+  return (usage?.points ?? 0) > 0 && !entitlement?.willRenew;
+}
+
 /** Replaces all records, the settings and the installation token. If it rejects, the records are unchanged. */
 export async function restoreBackup(
   { database, installationStore }: Pick<AppDependencies, 'database' | 'installationStore'>,
   { createdAt, installationToken, tables }: BackupContents,
 ): Promise<void> {
-  // The token goes first because it can be put back, and a committed transaction cannot.
+  // The token is written first because that write can be reverted, and a committed transaction cannot.
   const previousToken = await installationStore.readToken();
-  if (installationToken !== null) await installationStore.writeToken(installationToken);
+  if (installationToken !== null && !hasPointsWithoutSubscription(database)) {
+    await installationStore.writeToken(installationToken);
+  }
   try {
     database.transaction((transaction) => {
       replaceAllRows(transaction, tables);
