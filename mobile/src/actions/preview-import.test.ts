@@ -24,6 +24,15 @@ async function createImportedDatabase() {
   return database;
 }
 
+it('keeps both of two identical rows', async () => {
+  const database = await createTestDatabase();
+  const text = 'Date,Time,Food,Calories\n2027-01-10,08:00,Egg,80\n2027-01-10,08:00,Egg,80';
+
+  const preview = await previewImport({ database, clock }, text, {});
+
+  expect(preview).toMatchObject({ newEntries: { meals: [{ name: 'Egg' }, { name: 'Egg' }] } });
+});
+
 it('adds nothing when a file is imported again', async () => {
   const database = await createImportedDatabase();
 
@@ -37,6 +46,36 @@ it('adds nothing when a file is imported again after the meal times changed', as
   updateSettings(database, { mealTimes: { breakfast: 300, lunch: 700, dinner: 1000 } });
 
   const preview = await previewImport({ database, clock }, DIARY_TEXT, {});
+
+  expect(preview).toMatchObject({ newEntries: NO_ENTRIES });
+});
+
+it('adds nothing for a UTC timestamp that was imported in another time zone', async () => {
+  const newYorkTime = {
+    occurredAt: Date.parse('2027-01-10T03:00Z'),
+    utcOffsetMinutes: -300,
+    localDate: '2027-01-09',
+  };
+  const database = await createTestDatabase({
+    weights: [buildWeightEntry({ ...newYorkTime, weightKg: 70 })],
+  });
+
+  const preview = await previewImport({ database, clock }, 'Date,Weight (kg)\n2027-01-10T03:00Z,70', {});
+
+  expect(preview).toMatchObject({ newEntries: NO_ENTRIES });
+});
+
+it('adds nothing for a clock time that was imported in another time zone', async () => {
+  const newYorkTime = {
+    occurredAt: Date.parse('2027-01-10T07:00-05:00'),
+    utcOffsetMinutes: -300,
+    localDate: '2027-01-10',
+  };
+  const database = await createTestDatabase({
+    weights: [buildWeightEntry({ ...newYorkTime, weightKg: 70 })],
+  });
+
+  const preview = await previewImport({ database, clock }, 'Date,Weight (kg)\n2027-01-10 07:00,70', {});
 
   expect(preview).toMatchObject({ newEntries: NO_ENTRIES });
 });

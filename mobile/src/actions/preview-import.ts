@@ -7,6 +7,7 @@ import { countEntries, findDateRange, type ImportedEntries } from '../domain/csv
 import type { TableFailure } from '../domain/csv/read-table';
 import { removeDuplicates } from '../domain/csv/remove-duplicates';
 import type { SkippedRow } from '../domain/csv/skipped-row';
+import { addDays } from '../domain/local-date';
 import type { AppDependencies } from '../services/services';
 import { runBatchedTask, type ProgressListener } from './run-batched-task';
 
@@ -29,7 +30,12 @@ export async function previewImport(
   const result = await runBatchedTask(parseImportFileInBatches(text, options), onProgress);
   if (result.status !== 'parsed') return result;
 
-  const dateRange = findDateRange(result);
+  const fileRange = findDateRange(result);
+  // An entry that was stored in another time zone can carry the adjacent date.
+  const dateRange = fileRange && {
+    startDate: addDays(fileRange.startDate, -1),
+    endDate: addDays(fileRange.endDate, 1),
+  };
   const newEntries = removeDuplicates(result, {
     meals: dateRange ? listMealEntries(database, dateRange) : [],
     exercises: dateRange ? listExerciseEntries(database, dateRange) : [],

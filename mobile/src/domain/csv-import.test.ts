@@ -64,6 +64,12 @@ describe('exports of other apps', () => {
     expect(weights).toMatchObject([{ weightKg: 61.3 }]);
   });
 
+  it('reads a weight whose metric names its source', () => {
+    const { weights } = parseLines(['Day,Metric,Unit,Amount', '2026-10-05,Weight (Apple Health),kg,61.3']);
+
+    expect(weights).toMatchObject([{ weightKg: 61.3 }]);
+  });
+
   it('separates food from exercise in a Lose It! log', () => {
     const result = parseLines([
       'Date,Name,Type,Quantity,Units,Calories,Deleted,Sodium (mg)',
@@ -119,6 +125,12 @@ describe('own spreadsheets', () => {
       exercises: [{ name: '水泳', durationMinutes: 30, kcal: 240 }],
       weights: [{ weightKg: 60.1 }],
     });
+  });
+
+  it('keeps the meal of a row whose weight is 0', () => {
+    const result = parseLines(['Date,Calories,Weight (kg)', '2026-10-05,2100,0']);
+
+    expect(result).toMatchObject({ meals: [{ kcal: 2100 }], weights: [] });
   });
 
   it('reads plain Calories beside a duration as exercise', () => {

@@ -33,8 +33,9 @@ const TRUE_PATTERN = /^(1([.,]0+)?|true|yes|y|はい)$/i;
 const TOTAL_PATTERN = /^((sub|daily |grand )?totals?|合計|小計):?$/i;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
+/** Ignores a suffix in parentheses, as in "Weight (Apple Health)". */
 export function readCategory(row: TableRow): Category | undefined {
-  return CATEGORIES_BY_LABEL.get(normalizeLabel(getCellText(row, 'category')));
+  return CATEGORIES_BY_LABEL.get(normalizeLabel(getCellValue(row, 'category').replace(/\(.*/, '')));
 }
 
 export function isTotalRow(row: TableRow): boolean {

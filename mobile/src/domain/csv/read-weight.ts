@@ -35,11 +35,11 @@ function readBodyFat(row: TableRow, weightKg: number, options: RowOptions): numb
     : null;
 }
 
-/** Returns null if the row has no weight. */
+/** Returns null if the row has no weight. A spreadsheet formula writes 0 for a day without one. */
 export function readWeight(row: TableRow, options: RowOptions): ImportedWeight | null {
   const field = getWeightField(row);
   const weightKg = readNumber(row, field, options, 'weight');
-  if (weightKg === null) return null;
+  if (weightKg === null || weightKg === 0) return null;
   return {
     ...readRowTime(row, getDefaultMinuteOfDay(options.mealTimes, null), options),
     weightKg: checkLimit(weightKg, LIMITS.weightKg, field),

@@ -1,6 +1,7 @@
-import { countBy, partition } from 'es-toolkit/array';
+import { groupBy, partition } from 'es-toolkit/array';
 import type { ExerciseEntry, MealEntry, WeightEntry } from '../entries';
 import { getEntryMinuteOfDay, type EntryTime } from '../entry-time';
+import { MS_PER_MINUTE } from '../local-date';
 import { roundTo } from '../rounding';
 import type { ImportedEntries } from './imported-entries';
 import type { RowTime } from './read-row-time';
@@ -13,36 +14,43 @@ interface StoredEntries {
 
 type ComparableEntry = EntryTime & ({ name: string; kcal: number } | { weightKg: number });
 
-function buildDayKey(entry: ComparableEntry): string {
-  const content = 'weightKg' in entry ? roundTo(entry.weightKg, 1) : `${entry.kcal}|${entry.name}`;
-  return `${entry.localDate}|${content}`;
+function buildValueKey(entry: ComparableEntry): string {
+  return 'weightKg' in entry ? String(roundTo(entry.weightKg, 1)) : `${entry.kcal}|${entry.name}`;
 }
 
-function buildMinuteKey(entry: ComparableEntry): string {
-  return `${getEntryMinuteOfDay(entry)}|${buildDayKey(entry)}`;
+function buildDateKey(entry: ComparableEntry): string {
+  return `${entry.localDate}|${buildValueKey(entry)}`;
 }
 
-/** Lowers the count of `key`. Returns false if it was already 0. */
-function decrementCount(counts: Record<string, number>, key: string): boolean {
-  const count = counts[key] ?? 0;
-  if (count > 0) counts[key] = count - 1;
-  return count > 0;
+function buildClockTimeKey(entry: ComparableEntry): string {
+  return `${getEntryMinuteOfDay(entry)}|${buildDateKey(entry)}`;
+}
+
+/** Matches a UTC timestamp, whose clock time depends on the phone's zone at each import. */
+function buildInstantKey(entry: ComparableEntry): string {
+  return `${Math.floor(entry.occurredAt / MS_PER_MINUTE)}|${buildValueKey(entry)}`;
 }
 
 function listNewEntries<Entry extends ComparableEntry & RowTime>(
   importedEntries: Entry[],
   storedEntries: ComparableEntry[],
 ): Entry[] {
-  const dayCounts = countBy(storedEntries, buildDayKey);
-  const minuteCounts = countBy(storedEntries, buildMinuteKey);
-  const [timedDuplicates, remainingEntries] = partition(
-    importedEntries,
-    (entry) => entry.hasClockTime && decrementCount(minuteCounts, buildMinuteKey(entry)),
-  );
-  for (const entry of timedDuplicates) decrementCount(dayCounts, buildDayKey(entry));
-  return remainingEntries.filter(
-    (entry) => entry.hasClockTime || !decrementCount(dayCounts, buildDayKey(entry)),
-  );
+  const matchedEntries = new Set<ComparableEntry>();
+  const isUnmatched = (entry: ComparableEntry): boolean => !matchedEntries.has(entry);
+
+  function matchEntries(entries: Entry[], buildKey: (entry: ComparableEntry) => string): void {
+    const storedEntriesByKey = groupBy(storedEntries.filter(isUnmatched), buildKey);
+    for (const entry of entries.filter(isUnmatched)) {
+      const storedEntry = storedEntriesByKey[buildKey(entry)]?.pop();
+      if (storedEntry) matchedEntries.add(entry).add(storedEntry);
+    }
+  }
+
+  const [timedEntries, untimedEntries] = partition(importedEntries, (entry) => entry.hasClockTime);
+  matchEntries(timedEntries, buildClockTimeKey);
+  matchEntries(timedEntries, buildInstantKey);
+  matchEntries(untimedEntries, buildDateKey);
+  return importedEntries.filter(isUnmatched);
 }
 
 /**
