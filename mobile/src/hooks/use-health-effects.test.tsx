@@ -88,6 +88,12 @@ it('names denied energy beside the estimate', async () => {
   expect(await screen.findByText('Resting energy sync: Not allowed')).toBeOnTheScreen();
 });
 
+it('omits the Steps card on a device without a health store', async () => {
+  await renderApp({ setUp: ({ services }) => services.healthStore.setAvailability('unsupported') });
+
+  await waitFor(() => expect(screen.queryByText('Steps')).not.toBeOnTheScreen());
+});
+
 it('opens Add Entry for the slot of a tapped notification', async () => {
   const { services } = await renderSyncedApp();
 

@@ -21,6 +21,9 @@ function SyncStatus(): ReactElement | null {
 
 export function MetricCards({ overview }: { overview: TodayOverview }): ReactElement {
   const { summary } = overview;
+  const { status } = useHealthConnection();
+  // Without a health store, the other cards can never have a value.
+  if (status === 'unsupported') return <WeightCard overview={overview} />;
   return (
     <>
       <EqualColumns>

@@ -15,13 +15,19 @@ export function HealthMetricList(): ReactElement {
   const syncStates = useHealthSyncStates();
   const { requestAccess } = useHealthStoreActions();
 
+  function hasRecords(metric: HealthMetric): boolean {
+    const syncState = syncStates.find((candidate) => candidate.metric === metric);
+    return syncState?.status === 'synced' && syncState.recordKeys.length > 0;
+  }
+
   function describeState(metric: HealthMetric): string {
     const state = getMetricState(metric);
     if (state === 'switchedOff') return t('common.off');
     if (state === 'pending') return t('health.syncing');
     if (state === 'failed') return t('health.metricStates.failed');
-    const hasRecords = syncStates.some((sync) => sync.metric === metric && sync.recordKeys.length > 0);
-    return getDenialText(metric) ?? t(`health.metricStates.${hasRecords ? 'synced' : 'noRecentData'}`);
+    return (
+      getDenialText(metric) ?? t(`health.metricStates.${hasRecords(metric) ? 'synced' : 'noRecentData'}`)
+    );
   }
 
   return (
@@ -34,7 +40,7 @@ export function HealthMetricList(): ReactElement {
             iconStyle={METRIC_STYLES[metric]}
             title={t(`health.metrics.${metric}`)}
             subtitle={describeState(metric)}
-            control={getMetricState(metric) === 'synced' && <Icon icon={Check} color="primary" />}
+            control={hasRecords(metric) && <Icon icon={Check} color="primary" />}
           />
         ))}
       </ListGroup>

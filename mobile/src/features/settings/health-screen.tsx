@@ -9,6 +9,7 @@ import { useHealthConnection } from '../../hooks/use-health-connection';
 import { useHealthStoreActions, useHealthStoreName } from '../../hooks/use-health-store';
 import { useServices } from '../../hooks/use-services';
 import { Footnote, ListGroup, ListRow } from '../../ui/list';
+import { HealthFallbackList } from './health-fallback-list';
 import { HealthMetricList } from './health-metric-list';
 
 function PermissionRows(): ReactElement {
@@ -53,12 +54,14 @@ export function HealthScreen(): ReactElement {
   return (
     <StackScreen title={t('settings.rows.health')}>
       <HealthStatusCard status={status} />
-      {isAvailable && (
+      {isAvailable ? (
         <>
           <PermissionRows />
           <HealthMetricList />
           <Footnote>{t('health.readOnlyNote', { store })}</Footnote>
         </>
+      ) : (
+        <HealthFallbackList />
       )}
     </StackScreen>
   );

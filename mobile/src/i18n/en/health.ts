@@ -62,9 +62,18 @@ export const health = {
     },
     unsupported: {
       title: 'Not available on this device',
-      message:
-        '{{store}} doesn’t run here. What you burn is estimated from your profile and the exercise you log.',
+      message: '{{store}} doesn’t run here, so what you burn is estimated.',
     },
+  },
+  fallbacks: {
+    title: 'What’s used instead',
+    sources: {
+      activeEnergy: 'The exercise you log',
+      restingEnergy: 'Estimated from your profile and weight',
+      weight: 'The weights you log or import',
+      bodyFat: 'What you enter with a weight',
+    },
+    note: 'Logging, your balance, Trends and Reports work as usual. Only steps, sleep and water need health data.',
   },
   permissions: {
     requestMissing: 'Allow the missing data',

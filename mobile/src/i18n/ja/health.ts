@@ -65,8 +65,18 @@ export const health: typeof english = {
     },
     unsupported: {
       title: 'この端末では利用できません',
-      message: '{{store}}に対応していないため、消費カロリーはプロフィールと記録した運動から推定します。',
+      message: '{{store}}に対応していないため、消費カロリーは推定値になります。',
     },
+  },
+  fallbacks: {
+    title: '代わりに使うデータ',
+    sources: {
+      activeEnergy: '記録した運動の合計',
+      restingEnergy: 'プロフィールと体重から推定',
+      weight: '手入力やCSVで記録した値',
+      bodyFat: '体重と一緒に記録した値',
+    },
+    note: '記録、収支、トレンド、レポートはそのまま使えます。連携が必要なのは歩数・睡眠・水分だけです。',
   },
   permissions: {
     requestMissing: '未許可のデータを許可',
