@@ -9,11 +9,12 @@ const PURCHASES_PATH = `/androidpublisher/v3/applications/${PACKAGE_NAME}/purcha
 const PUSH_AUDIENCE = 'https://server.example/v1/notifications/google-play';
 const PUSH_SERVICE_ACCOUNT = 'push@project.example';
 
-/** The real adapter with a fixed access token, and with every Google endpoint replaced by `fakeUrl`. */
+/** The real adapter, with every Google endpoint replaced by `fakeUrl`. */
 export function createLoopbackGooglePlayClient(fakeUrl: string, getNow: () => number) {
   const auth = new OAuth2Client({
-    credentials: { access_token: 'test-access-token' },
-    endpoints: { oauth2FederatedSignonPemCertsUrl: `${fakeUrl}/certs` },
+    credentials: { refresh_token: 'test-refresh-token' },
+    endpoints: { oauth2TokenUrl: `${fakeUrl}/token`, oauth2FederatedSignonPemCertsUrl: `${fakeUrl}/certs` },
+    transporterOptions: { noProxy: [fakeUrl] },
   });
   return createGooglePlayClient({
     publisher: androidpublisher({ version: 'v3', auth, rootUrl: fakeUrl }),
@@ -27,19 +28,26 @@ export function createLoopbackGooglePlayClient(fakeUrl: string, getNow: () => nu
   });
 }
 
-/** Starts a loopback server with the Play Developer API's purchase routes and Google's ID token keys. */
+/** Starts a loopback server with the Play Developer API's purchase routes and Google's OAuth routes. */
 export async function startFakeGooglePlay() {
   const { publicKey, privateKey } = await generateKeyPair('RS256');
   const purchasesByToken = new Map<string, PlaySubscription | PlayProduct>();
   const acknowledgedTokens: string[] = [];
   const failingMethods = new Set<string>();
+  let areCredentialsRevoked = false;
   const server = Fastify({ forceCloseConnections: true });
+  server.addContentTypeParser('application/x-www-form-urlencoded', async () => null);
 
   server.addHook('onRequest', async (request, reply) => {
     if (failingMethods.has(request.method) && request.url.startsWith(PURCHASES_PATH)) {
       await reply.code(503).send({ error: { code: 503, message: `Unavailable: ${request.url}` } });
     }
   });
+  server.post('/token', (_request, reply) =>
+    areCredentialsRevoked
+      ? reply.code(400).send({ error: 'invalid_grant' })
+      : reply.send({ access_token: 'test-access-token', expires_in: 3600 }),
+  );
   server.get('/certs', async (_request, reply) =>
     reply.header('cache-control', 'max-age=3600').send({ 'test-key': await exportSPKI(publicKey) }),
   );
@@ -70,6 +78,9 @@ export async function startFakeGooglePlay() {
     acknowledgedTokens,
     /** HTTP methods that the purchase routes answer with status 503. */
     failingMethods,
+    revokeCredentials() {
+      areCredentialsRevoked = true;
+    },
     close: () => server.close(),
     signIdToken: (claims: object = {}, signingKey = privateKey) =>
       new SignJWT({

@@ -11,11 +11,16 @@ import { createAppStoreClient } from './app-store-client';
 import { createGooglePlayClient } from './google-play-client';
 import { createOpenAiProvider } from './openai-provider';
 
+const GOOGLE_REQUEST_TIMEOUT_MS = 10_000;
+
 function createStores(settings: Settings): ServerDependencies['stores'] {
+  // The transporter sends the Play API's requests, and also those for access tokens and signing keys.
+  const transporterOptions = { timeout: GOOGLE_REQUEST_TIMEOUT_MS };
   const auth = new JWT({
     email: settings.GOOGLE_PLAY_CLIENT_EMAIL,
     key: settings.GOOGLE_PLAY_PRIVATE_KEY,
     scopes: 'https://www.googleapis.com/auth/androidpublisher',
+    transporterOptions,
   });
   return {
     appStore: createAppStoreClient({
@@ -28,7 +33,7 @@ function createStores(settings: Settings): ServerDependencies['stores'] {
       publisher: androidpublisher({ version: 'v3', auth }),
       packageName: settings.GOOGLE_PLAY_PACKAGE_NAME,
       pushAuthentication: {
-        idTokenClient: new OAuth2Client(),
+        idTokenClient: new OAuth2Client({ transporterOptions }),
         audience: settings.GOOGLE_PUBSUB_AUDIENCE,
         serviceAccountEmail: settings.GOOGLE_PUBSUB_SERVICE_ACCOUNT,
       },

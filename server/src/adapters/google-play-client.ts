@@ -1,4 +1,5 @@
 import type { androidpublisher_v3 } from '@googleapis/androidpublisher';
+import { gaxios } from 'google-auth-library';
 import { ApiError } from '../http/api-error';
 import { isSubscriptionProduct } from '../purchases/purchase';
 import type { GooglePlayClient, VerificationResult } from '../purchases/store-client';
@@ -18,19 +19,22 @@ interface GooglePlayOptions {
 }
 
 /** The app, Pub/Sub and the acknowledgement job each retry on their own schedule. */
-const REQUEST_OPTIONS = { timeout: 10_000, retry: false };
+const REQUEST_OPTIONS = { retry: false };
 
 /** The token is malformed, unknown, another app's, or expired more than 60 days ago. */
 const REJECTED_TOKEN_STATUS_CODES = [400, 404, 410];
 
-function handleRequestError(error: unknown): null {
-  if (
-    error instanceof Error &&
-    'status' in error &&
+/** Google's OAuth endpoint also answers 400, for a revoked key, which says nothing about the purchase. */
+function isPurchaseTokenRejected(error: unknown): boolean {
+  return (
+    error instanceof gaxios.GaxiosError &&
+    error.config.url.pathname.startsWith('/androidpublisher/') &&
     REJECTED_TOKEN_STATUS_CODES.includes(Number(error.status))
-  ) {
-    return null;
-  }
+  );
+}
+
+function handleRequestError(error: unknown): null {
+  if (isPurchaseTokenRejected(error)) return null;
   throw new ApiError('store_unavailable', 'The Google Play request failed', { cause: error });
 }
 

@@ -129,6 +129,13 @@ describe('delivery', () => {
 
     expect((await sendNotification(event)).status).toBe(expectedStatus);
   });
+
+  it("makes Pub/Sub resend a notification while the server's credentials are revoked", async () => {
+    const { googlePlay, sendNotification } = await startGooglePlayServer(databaseUrl);
+    googlePlay.revokeCredentials();
+
+    expect((await sendNotification(SUBSCRIPTION_EVENT)).status).toBe(502);
+  });
 });
 
 describe('authentication', () => {

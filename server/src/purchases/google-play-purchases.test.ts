@@ -73,6 +73,18 @@ describe('a point pack', () => {
     expect((await client.getUsage()).points).toBe(50);
   });
 
+  it.each(['points-token?copy', 'points-token#copy', './points-token', 'points%2Dtoken'])(
+    'credits once when it is replayed as %s',
+    async (purchaseToken) => {
+      const { client, buyPoints } = await startGooglePlayServer(databaseUrl);
+      await buyPoints();
+
+      await client.submitPurchase(buildPlayRequest('points_50', purchaseToken));
+
+      expect((await client.getUsage()).points).toBe(50);
+    },
+  );
+
   it('credits the product that Google Play reports, not the one that the request names', async () => {
     const { googlePlay, client } = await startGooglePlayServer(databaseUrl);
     googlePlay.purchasesByToken.set('points-token', buildPlayProduct({ productId: 'points_50' }));
@@ -98,6 +110,13 @@ describe('verification', () => {
   it('reports an outage as store_unavailable', async () => {
     const { googlePlay, buyPoints } = await startGooglePlayServer(databaseUrl);
     googlePlay.failingMethods.add('GET');
+
+    expect(await buyPoints()).toMatchObject({ status: 502, body: { code: 'store_unavailable' } });
+  });
+
+  it("reports the server's revoked credentials as store_unavailable", async () => {
+    const { googlePlay, buyPoints } = await startGooglePlayServer(databaseUrl);
+    googlePlay.revokeCredentials();
 
     expect(await buyPoints()).toMatchObject({ status: 502, body: { code: 'store_unavailable' } });
   });
