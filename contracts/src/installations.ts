@@ -2,7 +2,7 @@ import Joi from 'joi';
 
 export interface RegistrationRequest {
   installationId: string;
-  /** IANA name of the zone whose midnight resets the daily allowance. */
+  /** IANA name of the zone whose midnight resets the daily allowance. An unknown name means UTC. */
   timeZone: string;
 }
 

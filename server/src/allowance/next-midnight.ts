@@ -1,12 +1,12 @@
 /** Every UTC offset in use is a multiple of 15 minutes, so every local midnight is too. */
 const OFFSET_STEP_MS = 15 * 60_000;
 
-export function isValidTimeZone(timeZone: string): boolean {
+/** Returns UTC for a name that is unknown here, such as "GMT+9": a refusal would block that phone's purchases. */
+export function resolveTimeZone(timeZone: string): string {
   try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
+    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return 'UTC';
   }
 }
 

@@ -6,7 +6,6 @@ import {
 } from '@calorie-balance/contracts/installations';
 import { API_PATHS } from '@calorie-balance/contracts/routes';
 import type { FastifyInstance } from 'fastify';
-import { isValidTimeZone } from '../allowance/next-midnight';
 import type { ServerDependencies } from '../dependencies';
 import { ApiError } from '../http/api-error';
 import { createRateLimiter } from '../limits/rate-limiter';
@@ -34,9 +33,6 @@ export function registerInstallationRoute(
       },
     },
     async (request, reply): Promise<RegistrationResponse> => {
-      if (!isValidTimeZone(request.body.timeZone)) {
-        throw new ApiError('invalid_request', 'body.timeZone must be an IANA time zone name');
-      }
       await registrationLimiter.consume(getNetworkAddress(request.ip));
       const token = await createInstallation(database, request.body, getNow());
       if (token === null)

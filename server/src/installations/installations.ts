@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { RegistrationRequest } from '@calorie-balance/contracts/installations';
-import { getNextMidnight } from '../allowance/next-midnight';
+import { getNextMidnight, resolveTimeZone } from '../allowance/next-midnight';
 import type { Database } from '../database/database';
 
 // The foreign key is checked at the end of the statement, when both rows exist.
@@ -21,10 +21,11 @@ export function calculateSha256(text: string): string {
 /** Creates an installation with a free account and returns its token, or null if the ID is registered. */
 export async function createInstallation(
   database: Database,
-  { installationId, timeZone }: RegistrationRequest,
+  { installationId, timeZone: requestedTimeZone }: RegistrationRequest,
   now: number,
 ): Promise<string | null> {
   const token = randomBytes(32).toString('base64url');
+  const timeZone = resolveTimeZone(requestedTimeZone);
   const { rowCount } = await database.$client.query({
     name: 'insert_installation',
     text: INSERT_INSTALLATION_SQL,
