@@ -1,4 +1,4 @@
-import { X509Certificate } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import Joi from 'joi';
 import { DEFAULT_LIMITS } from './limits/limits';
 
@@ -33,6 +33,16 @@ function validateCertificate(certificateBase64: string): string {
   return new X509Certificate(Buffer.from(certificateBase64, 'base64')).raw.toString('base64');
 }
 
+function validatePrivateKey(privateKeyPem: string): string {
+  createPrivateKey(privateKeyPem);
+  return privateKeyPem;
+}
+
+function validateAddressList(addressList: string): string {
+  for (const address of addressList.split(',')) Joi.assert(address.trim(), Joi.string().ip());
+  return addressList;
+}
+
 const textSchema = Joi.string().empty('');
 const countSchema = Joi.number().integer().min(0).empty('');
 
@@ -42,7 +52,9 @@ const settingsSchema = Joi.object<Settings, true>({
   HOST: textSchema.default('127.0.0.1'),
   PORT: countSchema.port().default(8787),
   LOG_LEVEL: textSchema.valid('error', 'warn', 'info').default('info'),
-  TRUSTED_PROXIES: textSchema,
+  TRUSTED_PROXIES: textSchema
+    .custom(validateAddressList)
+    .message('{{#label}} must be comma-separated IP addresses or CIDR ranges'),
   OPENAI_API_KEY: textSchema.required(),
   OPENAI_MODEL: textSchema.required(),
   ANTHROPIC_API_KEY: textSchema.required(),
@@ -56,7 +68,11 @@ const settingsSchema = Joi.object<Settings, true>({
   GOOGLE_PLAY_PACKAGE_NAME: textSchema.required(),
   GOOGLE_PLAY_CLIENT_EMAIL: textSchema.required(),
   // A key copied from the service account's JSON file has escaped line breaks.
-  GOOGLE_PLAY_PRIVATE_KEY: textSchema.replace(/\\n/g, '\n').required(),
+  GOOGLE_PLAY_PRIVATE_KEY: textSchema
+    .replace(/\\n/g, '\n')
+    .custom(validatePrivateKey)
+    .message('{{#label}} must be a PEM-encoded private key')
+    .required(),
   GOOGLE_PUBSUB_AUDIENCE: textSchema.required(),
   GOOGLE_PUBSUB_SERVICE_ACCOUNT: textSchema.required(),
   REGISTRATIONS_PER_HOUR: countSchema.default(DEFAULT_LIMITS.registrationsPerHour),

@@ -14,7 +14,12 @@ export function generateDatabaseName(): string {
 export function setUpTestDatabase(): string {
   const databaseName = generateDatabaseName();
   const databaseUrl = buildDatabaseUrl(databaseName);
-  beforeAll(async () => migrateDatabase(await createDatabase(databaseName)));
+  beforeAll(async () => {
+    await createDatabase(databaseName);
+    // On a slow disk, one flush per commit would push 200 concurrent requests past the pool's timeout.
+    await executeStatement(`ALTER DATABASE ${databaseName} SET synchronous_commit = off`);
+    await migrateDatabase(databaseUrl);
+  });
   beforeEach(() =>
     executeStatement(TABLES_IN_DELETION_ORDER.map((table) => `DELETE FROM ${table}`).join(';'), databaseUrl),
   );

@@ -73,7 +73,7 @@ describe('a reservation', () => {
 
     controller.abort();
 
-    await expect.poll(client.getUsage, { timeout: 10_000 }).toMatchObject({ used: 0 });
+    await expect.poll(client.getUsage).toMatchObject({ used: 0 });
   });
 
   it('does not credit the next day when it is released after midnight', async () => {

@@ -16,7 +16,7 @@ it('serves requests after PostgreSQL terminates its idle connections', async () 
     "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()",
     databaseUrl,
   );
-  await expect.poll(() => server.database.$client.totalCount, { timeout: 5000 }).toBe(0);
+  await expect.poll(() => server.database.$client.totalCount).toBe(0);
 
   expect((await client.estimateMeal()).status).toBe(200);
 });
