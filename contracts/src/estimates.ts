@@ -5,9 +5,10 @@ import { aiRequestKeys, sourcesSchema, type AiRequest, type Source } from './ai-
 export const MAX_DESCRIPTION_LENGTH = 500;
 export const MAX_COMMENT_LENGTH = 200;
 export const MAX_COMMENT_COUNT = 10;
+export const MAX_EXERCISE_KCAL = 3000;
 const MAX_PHOTO_BASE64_LENGTH = 2_000_000;
 
-const CONFIDENCE_LEVELS = ['low', 'medium', 'high'] as const;
+export const CONFIDENCE_LEVELS = ['low', 'medium', 'high'] as const;
 export type Confidence = (typeof CONFIDENCE_LEVELS)[number];
 
 /** Needs `description`, `photoBase64` or both. */
@@ -86,8 +87,8 @@ export const exerciseEstimateRequestSchema = Joi.object<ExerciseEstimateRequest>
   weightKg: Joi.number().min(20).max(300).required(),
 });
 
-export const exerciseEstimateSchema = Joi.object<ExerciseEstimate>({
-  kcal: Joi.number().integer().min(0).max(3000).required(),
+const exerciseEstimateSchema = Joi.object<ExerciseEstimate>({
+  kcal: Joi.number().integer().min(0).max(MAX_EXERCISE_KCAL).required(),
   confidence: confidenceSchema.required(),
 });
 

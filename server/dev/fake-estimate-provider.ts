@@ -1,6 +1,11 @@
-import type { MealEstimate, MealEstimateRequest } from '@calorie-balance/contracts/estimates';
+import {
+  MAX_EXERCISE_KCAL,
+  type MealEstimate,
+  type MealEstimateRequest,
+} from '@calorie-balance/contracts/estimates';
 import { round } from 'es-toolkit';
 import type { EstimateProvider } from '../src/ai/providers';
+import { calculateActiveKcal } from '../src/estimates/active-energy';
 import { truncateMealName } from '../src/estimates/model-output';
 import { ApiError } from '../src/http/api-error';
 import { describeBalance, describeWeight } from './fake-answer-text';
@@ -48,10 +53,9 @@ export const fakeEstimateProvider: EstimateProvider = {
     return { output, hasSearchedWeb: canSearchWeb };
   },
 
-  async estimateExercise({ name, durationMinutes, weightKg }) {
-    const activity = ACTIVITIES.find(({ pattern }) => pattern.test(name));
-    const activeMet = (activity?.met ?? DEFAULT_MET) - 1;
-    const kcal = Math.min(3000, Math.round((activeMet * weightKg * durationMinutes) / 60));
+  async estimateExercise(request) {
+    const activity = ACTIVITIES.find(({ pattern }) => pattern.test(request.name));
+    const kcal = Math.min(MAX_EXERCISE_KCAL, calculateActiveKcal(activity?.met ?? DEFAULT_MET, request));
     return { output: { estimate: { kcal, confidence: activity ? 'medium' : 'low' } }, hasSearchedWeb: false };
   },
 

@@ -1,6 +1,4 @@
-import Anthropic from '@anthropic-ai/sdk';
 import { API_PATHS } from '@calorie-balance/contracts/routes';
-import OpenAI from 'openai';
 import { describe, expect, it } from 'vitest';
 import {
   buildAskRequest,
@@ -11,11 +9,10 @@ import {
 } from '../test/builders';
 import { createFailingProvider } from '../test/controlled-provider';
 import { buildErrorResponse, startFakeAiApi, type ScriptedResponse } from '../test/fake-ai-api';
+import { createLoopbackProviders } from '../test/loopback-providers';
 import { buildOpenAiResponse } from '../test/provider-responses';
 import { dumpTables, setUpTestDatabase } from '../test/test-database';
 import { startServerWithClient } from '../test/test-server';
-import { createAnthropicProvider } from './adapters/anthropic-provider';
-import { createOpenAiProvider } from './adapters/openai-provider';
 
 const databaseUrl = setUpTestDatabase();
 
@@ -30,11 +27,8 @@ const MEAL_REQUEST = buildMealRequest({
 });
 
 async function startWithRealAdapters(response: ScriptedResponse) {
-  const clientOptions = { apiKey: 'test', baseURL: (await startFakeAiApi([response])).url };
-  return startServerWithClient(databaseUrl, {
-    estimateProvider: createOpenAiProvider(new OpenAI(clientOptions), 'test-model'),
-    askProvider: createAnthropicProvider(new Anthropic({ ...clientOptions, authToken: null }), 'test-model'),
-  });
+  const { url } = await startFakeAiApi([response]);
+  return startServerWithClient(databaseUrl, createLoopbackProviders(url));
 }
 
 describe.each([

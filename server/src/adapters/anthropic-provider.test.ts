@@ -1,4 +1,4 @@
-import Anthropic from '@anthropic-ai/sdk';
+import type Anthropic from '@anthropic-ai/sdk';
 import { expect, it } from 'vitest';
 import { buildAskRequest, buildProviderContext, buildReportRequest } from '../../test/builders';
 import {
@@ -7,8 +7,8 @@ import {
   startFakeAiApi,
   type ScriptedResponse,
 } from '../../test/fake-ai-api';
+import { createLoopbackProviders } from '../../test/loopback-providers';
 import { buildAnthropicMessage, buildTextBlock } from '../../test/provider-responses';
-import { createAnthropicProvider } from './anthropic-provider';
 
 const ANSWER_MESSAGE = buildAnthropicMessage([buildTextBlock('A steady week.')]);
 const SEARCH_BLOCKS: Anthropic.ContentBlock[] = [
@@ -26,10 +26,7 @@ const PAUSED_MESSAGE = buildAnthropicMessage(SEARCH_BLOCKS, 'pause_turn');
 
 async function setUpProvider(...responses: ScriptedResponse[]) {
   const { url, requestBodies } = await startFakeAiApi(responses);
-  const { answerQuestion } = createAnthropicProvider(
-    new Anthropic({ apiKey: 'test', authToken: null, baseURL: url }),
-    'test-model',
-  );
+  const { answerQuestion } = createLoopbackProviders(url).askProvider;
   return { answerQuestion, requestBodies };
 }
 
@@ -53,7 +50,8 @@ it('sends the thread to the configured model', async () => {
 
 it.each([
   ["the user's language", 'Answer in Japanese'],
-  ['the daily totals', '{"date":"2026-05-31","intakeKcal":1850,"balanceKcal":-70}'],
+  ['the daily totals', '"date":"2026-05-31","intakeKcal":1850,"balanceKcal":-70'],
+  ['the weekday of each date', '"weekday":"Sun","date":"2026-05-31"'],
   ['the attached report', '"periodSize":"month"'],
   ['the safety rules', 'signs of disordered eating'],
 ])('includes %s in the system prompt', async (_description, expectedText) => {

@@ -1,4 +1,3 @@
-import OpenAI from 'openai';
 import { describe, expect, it } from 'vitest';
 import {
   buildExerciseRequest,
@@ -14,8 +13,8 @@ import {
   startFakeAiApi,
   type ScriptedResponse,
 } from '../../test/fake-ai-api';
+import { createLoopbackProviders } from '../../test/loopback-providers';
 import { buildOpenAiEstimate, buildOpenAiMessage, buildOpenAiResponse } from '../../test/provider-responses';
-import { createOpenAiProvider } from './openai-provider';
 
 const RAMEN_RESPONSE = buildOpenAiEstimate(RAMEN_ESTIMATE);
 const REFUSAL_RESPONSE = {
@@ -29,10 +28,7 @@ function buildIncompleteResponse(reason: string): ScriptedResponse {
 
 async function setUpProvider(response: ScriptedResponse) {
   const { url, requestBodies } = await startFakeAiApi([response]);
-  return {
-    provider: createOpenAiProvider(new OpenAI({ apiKey: 'test', baseURL: url }), 'test-model'),
-    requestBodies,
-  };
+  return { provider: createLoopbackProviders(url).estimateProvider, requestBodies };
 }
 
 describe('estimateMeal', () => {
@@ -171,18 +167,24 @@ describe('estimateMeal', () => {
 });
 
 describe('estimateExercise', () => {
-  it('returns the estimate', async () => {
-    const { provider } = await setUpProvider(buildOpenAiEstimate({ kcal: 280, confidence: 'medium' }));
+  it("calculates the active energy from the model's MET value", async () => {
+    const { provider } = await setUpProvider(buildOpenAiEstimate({ met: 9, confidence: 'medium' }));
+    const request = buildExerciseRequest({ durationMinutes: 30, weightKg: 70 });
 
-    const { output } = await provider.estimateExercise(buildExerciseRequest(), buildProviderContext());
+    const { output } = await provider.estimateExercise(request, buildProviderContext());
 
     expect(output).toEqual({ estimate: { kcal: 280, confidence: 'medium' } });
   });
 
-  it('reports a name that is no activity as estimate_failed', async () => {
-    const { provider } = await setUpProvider(buildOpenAiEstimate(null));
+  it.each([
+    ['a name that is no activity', null],
+    ['a MET value below rest', { met: 0.5, confidence: 'low' }],
+    ['more than 3,000 kcal', { met: 9, confidence: 'low' }],
+  ])('reports %s as estimate_failed', async (_description, estimate) => {
+    const { provider } = await setUpProvider(buildOpenAiEstimate(estimate));
+    const request = buildExerciseRequest({ durationMinutes: 600, weightKg: 70 });
 
-    const result = provider.estimateExercise(buildExerciseRequest(), buildProviderContext());
+    const result = provider.estimateExercise(request, buildProviderContext());
 
     await expect(result).rejects.toMatchObject({ code: 'estimate_failed' });
   });
@@ -195,6 +197,21 @@ describe('generateReport', () => {
     const { output } = await provider.generateReport(buildReportRequest(), buildProviderContext());
 
     expect(output).toEqual({ text: 'A steady month.', sources: [] });
+  });
+
+  it.each([
+    ['day', 'Say how the day compares with the goals'],
+    ['week', 'point out up to two patterns'],
+  ] as const)('sends the task for one %s', async (periodSize, expectedText) => {
+    const { provider, requestBodies } = await setUpProvider(buildOpenAiResponse('Steady.'));
+    const request = buildReportRequest();
+
+    await provider.generateReport(
+      { ...request, report: { ...request.report, periodSize } },
+      buildProviderContext(),
+    );
+
+    expect(requestBodies[0]?.instructions).toContain(expectedText);
   });
 
   it.each([

@@ -4,8 +4,8 @@ import type {
   ResponseCreateParamsNonStreaming,
   ResponseInputContent,
 } from 'openai/resources/responses/responses';
-import { serializeSummary } from '../ai/prompt-sections';
 import type { Answer, EstimateProvider, ProviderContext, ProviderResult } from '../ai/providers';
+import { serializeSummary } from '../ai/serialize-summary';
 import { buildMealPrompt, buildReportPrompt, EXERCISE_PROMPT } from '../estimates/estimate-prompts';
 import {
   EXERCISE_JSON_SCHEMA,
@@ -80,7 +80,8 @@ export function createOpenAiProvider(client: OpenAI, model: string): EstimatePro
       return { output: { estimate: parseMealOutput(output.text), sources: output.sources }, hasSearchedWeb };
     },
 
-    async estimateExercise({ name, durationMinutes, weightKg }, context) {
+    async estimateExercise(request, context) {
+      const { name, durationMinutes, weightKg } = request;
       const { output, hasSearchedWeb } = await generateText(
         {
           instructions: EXERCISE_PROMPT,
@@ -92,11 +93,14 @@ export function createOpenAiProvider(client: OpenAI, model: string): EstimatePro
         context,
         ESTIMATE_FAILURE_CODES,
       );
-      return { output: { estimate: parseExerciseOutput(output.text) }, hasSearchedWeb };
+      return { output: { estimate: parseExerciseOutput(output.text, request) }, hasSearchedWeb };
     },
 
-    generateReport({ language, report }, context) {
-      const parameters = { instructions: buildReportPrompt(language), input: serializeSummary(report) };
+    generateReport(request, context) {
+      const parameters = {
+        instructions: buildReportPrompt(request),
+        input: serializeSummary(request.report),
+      };
       return generateText(parameters, context, REPORT_FAILURE_CODES);
     },
   };

@@ -12,11 +12,11 @@ export interface FailureCodes {
 
 /** With structured output the text has no citations, so the sources come from the search calls. */
 function extractSources({ output }: Response): Source[] {
-  return selectSources(
-    output.flatMap((item) =>
-      item.type === 'web_search_call' && item.action.type === 'search' ? (item.action.sources ?? []) : [],
-    ),
-  );
+  const pages = output
+    .filter((item) => item.type === 'web_search_call')
+    .filter(({ status }) => status === 'completed')
+    .flatMap(({ action }) => (action.type === 'search' ? (action.sources ?? []) : []));
+  return selectSources(pages);
 }
 
 export function parseOpenAiResponse(response: Response, failureCodes: FailureCodes): ProviderResult<Answer> {

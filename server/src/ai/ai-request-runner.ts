@@ -18,6 +18,7 @@ export type AiRequestRunner = <Body extends AiRequest, Output>(
   body: Body,
   reply: FastifyReply,
   callProvider: ProviderMethod<Body, Output>,
+  options?: { supportsWebSearch: boolean },
 ) => Promise<Output & { usage: Usage }>;
 
 function createRefusalError(reason: ReservationRefusal, usage: Usage): ApiError {
@@ -51,17 +52,18 @@ export function createAiRequestRunner(dependencies: ServerDependencies): AiReque
     errorCode: 'too_many_attempts',
   });
 
-  return async (body, reply, callProvider) => {
+  return async (body, reply, callProvider, options) => {
     const { id: installationId, token, account } = reply.request.installation;
     await attemptLimiter.consume(installationId);
 
     const accountStatus = calculateAccountStatus(account, getNow());
     const idempotencyKey = calculateIdempotencyKey(token, body);
+    const offersWebSearch = options?.supportsWebSearch && accountStatus.entitlement.plan !== 'free';
     const reservation = await reserveAllowance(database, {
       accountId: account.id,
       idempotencyKey,
       allowance: accountStatus.usage.allowance,
-      webSearchLimit: accountStatus.entitlement.plan === 'free' ? 0 : limits.webSearchesPerDay,
+      webSearchLimit: offersWebSearch ? limits.webSearchesPerDay : 0,
       now: getNow(),
     });
     if (reservation.status === 'refused') throw createRefusalError(reservation.reason, accountStatus.usage);

@@ -27,3 +27,12 @@ it('has no averages without a logged day', () => {
     averageBalanceKcal: null,
   });
 });
+
+it('rounds an average of -70.5 to -71, as the app does', () => {
+  const statistics = calculateSummaryStatistics([
+    { date: '2026-05-30', intakeKcal: 1850, balanceKcal: -70 },
+    { date: '2026-05-31', intakeKcal: 1850, balanceKcal: -71 },
+  ]);
+
+  expect(statistics.averageBalanceKcal).toBe(-71);
+});

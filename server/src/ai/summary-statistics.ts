@@ -7,9 +7,12 @@ export interface SummaryStatistics {
   averageBalanceKcal: number | null;
 }
 
+/** Rounds half away from zero, as the app does. `Math.round` would turn -70.5 into -70. */
 function calculateRoundedMean(values: (number | undefined)[]): number | null {
   const knownValues = values.filter(isNotNil);
-  return knownValues.length === 0 ? null : Math.round(mean(knownValues));
+  if (knownValues.length === 0) return null;
+  const average = mean(knownValues);
+  return Math.sign(average) * Math.round(Math.abs(average));
 }
 
 /** Averages the completed, logged days as the app does, so that the model need not do arithmetic. */

@@ -1,14 +1,26 @@
 import { API_PATHS } from '@calorie-balance/contracts/routes';
 import { expect, it } from 'vitest';
-import { buildExerciseRequest, buildFakePurchase, getTimeAfterDays } from '../../test/builders';
+import { fakeAskProvider } from '../../dev/fake-ask-provider';
+import { fakeEstimateProvider } from '../../dev/fake-estimate-provider';
+import {
+  buildAskRequest,
+  buildExerciseRequest,
+  buildFakePurchase,
+  buildMealRequest,
+  getTimeAfterDays,
+} from '../../test/builders';
 import { setUpTestDatabase } from '../../test/test-database';
 import { startServerWithClient } from '../../test/test-server';
+import type { ServerDependencies } from '../dependencies';
 
 // The fake provider returns two sources whenever it may search the web.
 const databaseUrl = setUpTestDatabase();
 
-async function setUpPlusClient() {
-  const { server, client } = await startServerWithClient(databaseUrl, { limits: { webSearchesPerDay: 1 } });
+async function setUpPlusClient(overrides: Partial<ServerDependencies> = {}) {
+  const { server, client } = await startServerWithClient(databaseUrl, {
+    ...overrides,
+    limits: { webSearchesPerDay: 1 },
+  });
   await client.submitPurchase(buildFakePurchase('plus_monthly', getTimeAfterDays(30)));
   return { server, client };
 }
@@ -19,10 +31,13 @@ it('is unavailable on the free plan', async () => {
   expect((await client.estimateMeal()).body.sources).toHaveLength(0);
 });
 
-it('is available with Plus', async () => {
+it.each([
+  [API_PATHS.mealEstimate, buildMealRequest()],
+  [API_PATHS.ask, buildAskRequest()],
+])('is available for %s with Plus', async (path, request) => {
   const { client } = await setUpPlusClient();
 
-  expect((await client.estimateMeal()).body.sources).toHaveLength(2);
+  expect((await client.sendRequest(path, request)).body.sources).toHaveLength(2);
 });
 
 it('answers without searching after the daily limit', async () => {
@@ -33,7 +48,24 @@ it('answers without searching after the daily limit', async () => {
 });
 
 it('does not count a request that made no search', async () => {
-  const { client } = await setUpPlusClient();
+  const { client } = await setUpPlusClient({
+    askProvider: {
+      answerQuestion: (request, context) =>
+        fakeAskProvider.answerQuestion(request, { ...context, canSearchWeb: false }),
+    },
+  });
+  await client.sendRequest(API_PATHS.ask, buildAskRequest());
+
+  expect((await client.estimateMeal()).body.sources).toHaveLength(2);
+});
+
+it('does not count a failed request on a route without search', async () => {
+  const { client } = await setUpPlusClient({
+    estimateProvider: {
+      ...fakeEstimateProvider,
+      estimateExercise: () => Promise.reject(new Error('Provider failure')),
+    },
+  });
   await client.sendRequest(API_PATHS.exerciseEstimate, buildExerciseRequest());
 
   expect((await client.estimateMeal()).body.sources).toHaveLength(2);

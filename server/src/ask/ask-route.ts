@@ -34,7 +34,7 @@ export function registerAskRoute(
     },
     (request, reply) => {
       validateMessages(request.body.messages);
-      return runAiRequest(request.body, reply, provider.answerQuestion);
+      return runAiRequest(request.body, reply, provider.answerQuestion, { supportsWebSearch: true });
     },
   );
 }

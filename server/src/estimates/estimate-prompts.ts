@@ -1,4 +1,5 @@
 import type { AiRequest } from '@calorie-balance/contracts/ai-request';
+import type { ReportRequest } from '@calorie-balance/contracts/answers';
 import { FORMAT_SECTION, LANGUAGE_NAMES, RECORDS_SECTION, SAFETY_SECTION } from '../ai/prompt-sections';
 import { MAX_MEAL_NAME_LENGTH } from './model-output';
 
@@ -20,19 +21,23 @@ ${INPUT_SECTION}
 - If the input has no food or drink, set estimate to null. Never invent a meal.`;
 }
 
-export const EXERCISE_PROMPT = `You estimate the active energy of one exercise session for a calorie log.
+export const EXERCISE_PROMPT = `You estimate the intensity of one exercise session for a calorie log.
 
 ${INPUT_SECTION}
 
-- "name" is the activity in Japanese or English, such as ラジオ体操, 筋トレ or "easy run". Choose its MET value from the Compendium of Physical Activities. Use any stated pace, distance or intensity, and otherwise assume moderate effort.
-- Resting energy is counted elsewhere, so kcal = (MET - 1) x weightKg x durationMinutes / 60.
+- "name" is the activity in Japanese or English, such as ラジオ体操, 筋トレ or "easy run". Use any stated pace, distance or intensity, and otherwise assume moderate effort.
+- met is the activity's MET value in the Compendium of Physical Activities, where rest is 1. For several activities, give the average over durationMinutes.
 - confidence is "high" with a stated intensity, "medium" for a common activity, and otherwise "low".
 - If "name" is not a physical activity, set estimate to null.`;
 
-export function buildReportPrompt(language: AiRequest['language']): string {
-  return `You summarize one day, week or month of a user's calorie log. The user message is that period's records as JSON.
+const SINGLE_DAY_TASK = `Say how the day compares with the goals, and point out up to two notable totals. If the day has isPartial, describe it as "so far today", and treat neither a low intake nor a deficit as its result.`;
 
-Write in ${LANGUAGE_NAMES[language]}, in at most 150 words or 350 Japanese characters. Say how the period compares with the goals, point out up to two patterns with their numbers, and end with one small, practical suggestion. If few days are logged, say so and draw no conclusions.
+const MULTIPLE_DAY_TASK = `Say how the period compares with the goals, and point out up to two patterns with their numbers. If statistics.loggedDayCount is below 3, say that it is too early for patterns.`;
+
+export function buildReportPrompt({ language, report: { periodSize } }: ReportRequest): string {
+  return `You summarize one ${periodSize} of a user's calorie log. The user message is its records as JSON.
+
+Write in ${LANGUAGE_NAMES[language]}, in at most 150 words or 350 Japanese characters. ${periodSize === 'day' ? SINGLE_DAY_TASK : MULTIPLE_DAY_TASK} End with one small, practical suggestion.
 
 ${RECORDS_SECTION}
 

@@ -31,7 +31,7 @@ export function registerEstimateRoutes(
       bodyLimit: BODY_LIMIT_BYTES.mealEstimate,
       schema: { body: mealEstimateRequestSchema, response: { 200: mealEstimateResponseSchema } },
     },
-    (request, reply) => runAiRequest(request.body, reply, provider.estimateMeal),
+    (request, reply) => runAiRequest(request.body, reply, provider.estimateMeal, { supportsWebSearch: true }),
   );
 
   server.post<{ Body: ExerciseEstimateRequest; Reply: ExerciseEstimateResponse }>(

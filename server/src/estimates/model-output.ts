@@ -1,12 +1,16 @@
 import {
-  exerciseEstimateSchema,
+  CONFIDENCE_LEVELS,
+  MAX_EXERCISE_KCAL,
   mealEstimateSchema,
+  type Confidence,
   type ExerciseEstimate,
+  type ExerciseEstimateRequest,
   type MealEstimate,
 } from '@calorie-balance/contracts/estimates';
 import { round } from 'es-toolkit';
 import Joi from 'joi';
 import { ApiError } from '../http/api-error';
+import { calculateActiveKcal } from './active-energy';
 
 /** The app's limit for an entry name, in code points. */
 export const MAX_MEAL_NAME_LENGTH = 60;
@@ -21,7 +25,7 @@ function buildOutputJsonSchema(estimateProperties: Record<string, JsonSchema>): 
     required: Object.keys(properties),
     additionalProperties: false,
   });
-  const confidence = { type: 'string', enum: ['low', 'medium', 'high'] };
+  const confidence = { type: 'string', enum: CONFIDENCE_LEVELS };
   return buildObjectSchema({
     estimate: { anyOf: [buildObjectSchema({ ...estimateProperties, confidence }), { type: 'null' }] },
   });
@@ -36,14 +40,19 @@ export const MEAL_JSON_SCHEMA = buildOutputJsonSchema({
   kcal: { type: 'integer' },
 });
 
-export const EXERCISE_JSON_SCHEMA = buildOutputJsonSchema({ kcal: { type: 'integer' } });
+export const EXERCISE_JSON_SCHEMA = buildOutputJsonSchema({ met: { type: 'number' } });
 
 const mealOutputSchema = Joi.object<{ estimate: MealEstimate | null }>({
   estimate: mealEstimateSchema.keys({ name: Joi.string().trim().required() }).allow(null).required(),
 });
 
-const exerciseOutputSchema = Joi.object<{ estimate: ExerciseEstimate | null }>({
-  estimate: exerciseEstimateSchema.allow(null).required(),
+const exerciseOutputSchema = Joi.object<{ estimate: { met: number; confidence: Confidence } | null }>({
+  estimate: Joi.object({
+    met: Joi.number().min(1).max(25).required(),
+    confidence: Joi.valid(...CONFIDENCE_LEVELS).required(),
+  })
+    .allow(null)
+    .required(),
 });
 
 function parseOutput<Output>(outputText: string, schema: Joi.ObjectSchema<Output>): Output {
@@ -71,8 +80,12 @@ export function parseMealOutput(outputText: string): MealEstimate {
   };
 }
 
-export function parseExerciseOutput(outputText: string): ExerciseEstimate {
+export function parseExerciseOutput(outputText: string, request: ExerciseEstimateRequest): ExerciseEstimate {
   const { estimate } = parseOutput(outputText, exerciseOutputSchema);
   if (!estimate) throw new ApiError('estimate_failed', 'The model found no physical activity in body.name');
-  return estimate;
+  const kcal = calculateActiveKcal(estimate.met, request);
+  if (kcal > MAX_EXERCISE_KCAL) {
+    throw new ApiError('estimate_failed', `The estimate exceeds ${MAX_EXERCISE_KCAL} kcal`);
+  }
+  return { kcal, confidence: estimate.confidence };
 }
