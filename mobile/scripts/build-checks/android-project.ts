@@ -26,7 +26,18 @@ const EXPECTED_PERMISSIONS = [
   'com.android.vending.BILLING',
 ];
 
-/** Gradle merges these into the app's manifest. It also merges those of Maven artifacts, which are not on disk. */
+/** Maven artifacts of the ads SDK request these. Their manifests are not on disk, so only the removal is checked. */
+const ADVERTISING_ID_PERMISSIONS = [
+  'android.permission.ACCESS_ADSERVICES_AD_ID',
+  'com.google.android.gms.permission.AD_ID',
+];
+
+interface ManifestPermissions {
+  requestedNames: string[];
+  removedNames: string[];
+}
+
+/** Gradle merges these into the app's manifest. */
 function listLibraryManifestPaths(projectDirectory: string): string[] {
   const { dependencies } = JSON.parse(readFileSync(path.join(projectDirectory, 'package.json'), 'utf8'));
   return Object.keys(dependencies)
@@ -38,7 +49,7 @@ function listLibraryManifestPaths(projectDirectory: string): string[] {
     .filter(existsSync);
 }
 
-async function listMergedPermissions(manifestPaths: string[]): Promise<string[]> {
+async function readPermissions(manifestPaths: string[]): Promise<ManifestPermissions> {
   const manifests = await Promise.all(manifestPaths.map(AndroidConfig.Manifest.readAndroidManifestAsync));
   const attributeSets = manifests
     .flatMap(({ manifest }) => manifest['uses-permission'] ?? [])
@@ -47,20 +58,23 @@ async function listMergedPermissions(manifestPaths: string[]): Promise<string[]>
     attributeSets,
     (attributes) => attributes['tools:node'] === 'remove',
   );
-  const removedNames = removals.map((attributes) => attributes['android:name']);
-  const requestedNames = requests.map((attributes) => attributes['android:name']);
-  return uniq(difference(requestedNames, removedNames)).sort();
+  return {
+    requestedNames: uniq(requests.map((attributes) => attributes['android:name'])),
+    removedNames: removals.map((attributes) => attributes['android:name']),
+  };
 }
 
 export async function verifyAndroidProject(projectDirectory: string): Promise<void> {
   const androidDirectory = path.join(projectDirectory, 'android');
   const appManifestPath = path.join(androidDirectory, 'app/src/main/AndroidManifest.xml');
 
-  const permissions = await listMergedPermissions([
+  const { requestedNames, removedNames } = await readPermissions([
     appManifestPath,
     ...listLibraryManifestPaths(projectDirectory),
   ]);
-  assert.deepEqual(permissions, EXPECTED_PERMISSIONS);
+  assert.deepEqual(difference(requestedNames, removedNames).sort(), EXPECTED_PERMISSIONS);
+  for (const name of ADVERTISING_ID_PERMISSIONS)
+    assert.ok(removedNames.includes(name), `${appManifestPath} must remove the permission ${name}`);
 
   assertFileMatches(appManifestPath, /<receiver android:name="\.BalanceWidgetProvider"/);
   assertFileMatches(path.join(androidDirectory, 'gradle.properties'), /^expo\.sqlite\.useSQLCipher=true$/m);
