@@ -39,7 +39,7 @@ export function createFakeAccount(clock: Clock): FakeAccount {
     const today = getLocalDate(clock.getNow());
     const hasPlus = hasPlusAccess(entitlement, clock.getNow());
     return {
-      entitlement: hasPlus ? entitlement : { ...entitlement, plan: 'free' },
+      entitlement: hasPlus ? entitlement : { ...entitlement, plan: 'free', willRenew: false },
       usage: {
         used: usedCountsByDate.get(today) ?? 0,
         allowance: hasPlus ? PLUS_DAILY_ALLOWANCE : FREE_DAILY_ALLOWANCE,

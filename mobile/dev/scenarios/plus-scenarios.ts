@@ -1,5 +1,6 @@
 import type { Entitlement } from '@calorie-balance/contracts/account';
 import type { TFunction } from 'i18next';
+import { updateCachedAccount } from '../../src/database/account-cache';
 import { TRIAL_DAY_COUNT } from '../../src/domain/store-products';
 import type { ServerFailure } from '../../src/services/server-result';
 import { buildRejection } from '../fakes/fake-ai-client';
@@ -22,6 +23,7 @@ const LAST_WEEK = new Date('2027-01-07T09:00').getTime();
 const TRIAL: Entitlement = { ...PLUS_ENTITLEMENT, plan: 'trial', expiresAt: NEXT_WEEK };
 const ENDING: Entitlement = { ...PLUS_ENTITLEMENT, willRenew: false };
 const GRACE_PERIOD: Entitlement = { ...PLUS_ENTITLEMENT, expiresAt: NEXT_WEEK, isInGracePeriod: true };
+const RENEWAL_DUE: Entitlement = { ...PLUS_ENTITLEMENT, expiresAt: LAST_WEEK };
 const LAPSED: Entitlement = { ...ENDING, plan: 'free', expiresAt: LAST_WEEK };
 
 function listPaywallSteps(t: TFunction): ScenarioStep[] {
@@ -90,6 +92,14 @@ export const PLUS_SCENARIOS: ScenariosByName = {
   'plan-plus': buildScenario(listPlanSteps, { entitlement: PLUS_ENTITLEMENT, points: 120 }),
   'plan-ending': buildScenario(listPlanSteps, { entitlement: ENDING, points: 12_400 }),
   'plan-grace-period': buildScenario(listPlanSteps, { entitlement: GRACE_PERIOD }),
+  'plan-renewal-due': {
+    listSteps: listPlanSteps,
+    setUp(context) {
+      setUpDemoDay(context);
+      updateCachedAccount(context.database, { entitlement: RENEWAL_DUE });
+      context.services.network.setOnline(false);
+    },
+  },
   'plan-lapsed': buildScenario(listPlanSteps, { entitlement: LAPSED, points: 35 }),
   'plan-offline': buildScenario(listPlanSteps, { entitlement: PLUS_ENTITLEMENT, isOffline: true }),
   'points-purchased': buildScenario(listPointPurchaseSteps, { entitlement: PLUS_ENTITLEMENT }),

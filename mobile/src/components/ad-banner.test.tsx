@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setUpPlus } from '../../dev/scenarios/account-set-ups';
 import { renderApp } from '../../test/render-app';
 import { pressButton } from '../../test/user-actions';
@@ -21,6 +21,16 @@ it('does not start the ads SDK on Plus', async () => {
   const { services } = await renderApp({ setUp: setUpPlus });
 
   await pressButton('Reports');
+
+  expect(services.ads.state.isSdkStarted).toBe(false);
+});
+
+it('does not start the ads SDK before the server has confirmed a lapse', async () => {
+  const { services } = await renderApp({ setUp: setUpPlus });
+  jest.spyOn(services.aiClient, 'getUsage').mockResolvedValue({ status: 'failed', reason: 'timeout' });
+  await pressButton('Reports');
+
+  await act(() => services.clock.setNow(new Date('2027-11-02T09:00')));
 
   expect(services.ads.state.isSdkStarted).toBe(false);
 });

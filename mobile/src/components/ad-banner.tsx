@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useHasPlus } from '../hooks/use-account';
+import { usePlanStatus } from '../hooks/use-account';
 import { useIsOnline } from '../hooks/use-is-online';
 import { useServices } from '../hooks/use-services';
 import { TextButton } from '../ui/button';
@@ -46,11 +46,12 @@ function LabelledBanner(): ReactElement | null {
   );
 }
 
-/** The free plan's banner. It takes no space unless an ad has loaded. On Plus the SDK never starts. */
+/** It takes no space unless an ad has loaded. The SDK never starts on Plus or while a renewal is due. */
 export function AdBanner(): ReactElement | null {
-  const hasPlus = useHasPlus();
+  const { kind } = usePlanStatus();
   const isOnline = useIsOnline();
-  return isOnline && !hasPlus ? <LabelledBanner /> : null;
+  const isFreePlan = kind === 'free' || kind === 'lapsed';
+  return isOnline && isFreePlan ? <LabelledBanner /> : null;
 }
 
 // Even an empty view in the layout would receive its parent's gap.

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { fetchAccountUpdate } from '../actions/fetch-account-update';
 import { updateCachedAccount } from '../database/account-cache';
-import { useHasPlus } from './use-account';
+import { useRenewalPollTime } from './use-account';
 import { useHasProfile } from './use-has-profile';
 import { useIsOnline } from './use-is-online';
 import { useLocalWrite } from './use-local-write';
@@ -17,14 +17,14 @@ export function useRefreshAccount(): () => Promise<void> {
   };
 }
 
-/** Refreshes on launch, foreground and reconnection, when a profile appears, and when Plus is due to renew. */
+/** Refreshes on launch, foreground and reconnection, when a profile appears, and while a renewal is awaited. */
 export function useAccountRefresh(): void {
   const { device } = useServices();
   const refreshAccount = useEffectEvent(useRefreshAccount());
   const isOnline = useIsOnline();
   const hasProfile = useHasProfile();
-  const hasPlus = useHasPlus();
+  const renewalPollTime = useRenewalPollTime();
 
-  useEffect(() => void refreshAccount(), [isOnline, hasProfile, hasPlus]);
+  useEffect(() => void refreshAccount(), [isOnline, hasProfile, renewalPollTime]);
   useEffect(() => device.subscribeToForeground(() => void refreshAccount()), [device]);
 }

@@ -1,6 +1,6 @@
 import type { AccountStatus } from '@calorie-balance/contracts/account';
 import { getCachedAccount } from '../database/account-cache';
-import { getPlanStatus, hasPlusAccess, type PlanStatus } from '../domain/entitlement';
+import { getPlanStatus, hasPlusAccess, isAwaitingRenewal, type PlanStatus } from '../domain/entitlement';
 import { useLocalQuery } from './use-local-query';
 import { useNow } from './use-now';
 
@@ -16,4 +16,10 @@ export function useHasPlus(): boolean {
 
 export function usePlanStatus(): PlanStatus {
   return getPlanStatus(useAccount().entitlement, useNow());
+}
+
+/** An effect dependency that changes every minute while a renewal is awaited, and is null otherwise. */
+export function useRenewalPollTime(): Date | null {
+  const now = useNow();
+  return isAwaitingRenewal(usePlanStatus(), now) ? now : null;
 }

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { setUpPlus } from '../../dev/scenarios/account-set-ups';
 import { renderSettingsWithStore, startTrial } from '../../test/purchase-actions';
 import { pressButton } from '../../test/user-actions';
 
@@ -39,6 +40,19 @@ it('finds the subscription of the store account on launch', async () => {
   await pressButton('Settings');
 
   expect(await screen.findByText('Plus trial')).toBeOnTheScreen();
+});
+
+it('sends the subscription of the store account when the server withdraws the cached Plus', async () => {
+  const { billing, database, services, relaunchApp } = await renderSettingsWithStore();
+  await setUpPlus({ database, services, language: 'en' });
+  billing.addPurchaseFromOtherDevice('plus_monthly');
+  services.account.updateEntitlement({ plan: 'free', productId: null, expiresAt: null });
+
+  await relaunchApp();
+  await pressButton('Settings');
+  await pressButton(/^Plan and points/);
+
+  expect(await screen.findByText('Renews on Feb 14, 2027')).toBeOnTheScreen();
 });
 
 it('keeps Plus after an offline launch', async () => {

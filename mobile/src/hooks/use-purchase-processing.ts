@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit/function';
 import { useEffect, useEffectEvent } from 'react';
 import { listOutstandingTransactions, recordTransactions } from '../actions/record-transactions';
 import type { StoreTransaction } from '../services/billing';
-import { useHasPlus } from './use-account';
+import { useHasPlus, useRenewalPollTime } from './use-account';
 import { useIsOnline } from './use-is-online';
 import { useLocalWrite } from './use-local-write';
 import { useAppDependencies } from './use-services';
@@ -13,6 +13,7 @@ export function usePurchaseProcessing(): void {
   const runWrite = useLocalWrite();
   const isOnline = useIsOnline();
   const hasPlus = useHasPlus();
+  const renewalPollTime = useRenewalPollTime();
 
   const sendTransactions = useEffectEvent((transactions: StoreTransaction[]) => {
     if (transactions.length === 0) return;
@@ -26,7 +27,7 @@ export function usePurchaseProcessing(): void {
     [dependencies],
   );
 
-  // hasPlus is a dependency so that a renewal is looked for as soon as the cached period ends.
+  // hasPlus is a dependency because a restored backup can switch to an account without the subscription.
   useEffect(() => {
     if (!isOnline) return;
 
@@ -37,5 +38,5 @@ export function usePurchaseProcessing(): void {
 
     retryTransactions();
     return dependencies.device.subscribeToForeground(retryTransactions);
-  }, [dependencies, isOnline, hasPlus]);
+  }, [dependencies, isOnline, hasPlus, renewalPollTime]);
 }

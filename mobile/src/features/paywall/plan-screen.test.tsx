@@ -36,6 +36,26 @@ it('shows the next renewal after the trial renews', async () => {
   expect(await screen.findByText('Renews on Jan 28, 2028')).toBeOnTheScreen();
 });
 
+it('reports no lapse when the period ends offline', async () => {
+  const { billing, services } = await openPlanDuringTrial();
+  await act(() => services.network.setOnline(false));
+
+  await act(billing.expireSubscription);
+
+  expect(await screen.findByText(/^Plus was due to renew on Jan 28, 2027/)).toBeOnTheScreen();
+});
+
+it('shows a renewal that reaches the server a minute after the period has ended', async () => {
+  const { billing, services } = await openPlanDuringTrial();
+  await act(billing.expireSubscription);
+  await screen.findByText(/^Plus ended on Jan 28, 2027/);
+  services.account.updateEntitlement({ plan: 'plus', expiresAt: new Date('2028-01-28T15:20').getTime() });
+
+  await act(() => services.clock.setNow(new Date('2027-01-28T15:21')));
+
+  expect(await screen.findByText('Renews on Jan 28, 2028')).toBeOnTheScreen();
+});
+
 it('returns to the free allowance after a lapse', async () => {
   const { billing } = await openPlanDuringTrial();
 

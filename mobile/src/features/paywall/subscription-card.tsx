@@ -4,6 +4,7 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gauge from 'lucide-react-native/icons/gauge';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlanStatus } from '../../domain/entitlement';
@@ -23,6 +24,7 @@ const ICON_STYLES: Record<PlanStatus['kind'], IconStyle> = {
   renewing: { icon: BadgeCheck, color: 'plus' },
   trialEnding: { icon: CalendarClock, color: 'plus' },
   ending: { icon: CalendarClock, color: 'plus' },
+  renewalDue: { icon: RefreshCw, color: 'plus' },
   gracePeriod: { icon: CreditCard, color: 'danger' },
 };
 
@@ -55,7 +57,7 @@ export function SubscriptionCard(): ReactElement {
   const title = hasPlus ? planName + t('common.separator') + t(`plus.periods.${period}`) : planName;
   return (
     <StateCard {...ICON_STYLES[kind]} title={title} message={statusText}>
-      {!hasPlus && (
+      {!hasPlus && kind !== 'renewalDue' && (
         <Button isCompact tone="plus" label={t('plus.plan.seePlus')} onPress={() => navigate('Paywall')} />
       )}
       {/* Also after a lapse: the store may still be retrying a failed payment. */}

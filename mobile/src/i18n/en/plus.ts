@@ -53,7 +53,7 @@ export const plus = {
     pending: {
       title: 'Waiting for approval',
       message:
-        'Your purchase is added by itself once it’s approved or paid. There’s no need to buy it again.',
+        'Your purchase is added automatically once it’s approved or paid. There’s no need to buy it again.',
     },
     failed: {
       title: 'The purchase didn’t go through',
@@ -89,6 +89,7 @@ export const plus = {
       renewing: 'Plus',
       ending: 'Plus',
       gracePeriod: 'Plus',
+      renewalDue: 'Renewal due',
     },
     statuses: {
       free: 'Logging, Trends and Reports stay free.',
@@ -98,9 +99,9 @@ export const plus = {
       renewing: 'Renews on {{date}}',
       ending: 'Ends on {{date}} and won’t renew',
       gracePeriod: 'The last payment failed. Update your payment method by {{date}} to keep Plus.',
+      renewalDue: 'Plus was due to renew on {{date}}. It returns as soon as the app can confirm that online.',
     },
     seePlus: 'See Plus',
-
     paymentProblem: 'Payment failed',
     manage: 'Manage subscription',
     manageFailed: 'Couldn’t open your subscriptions. Open them in your phone’s app store.',
@@ -109,7 +110,7 @@ export const plus = {
     title: 'AI requests',
     remainingUnit: 'of {{allowance}} left today',
     summary: '{{remainingCount}} of {{allowance}} AI requests left today',
-    explanation: 'Estimates, AI reports and Ask share these. They refill every day.',
+    explanation: 'Estimates, AI summaries and Ask share these. They refill every day.',
   },
   points: {
     title: 'Points',

@@ -9,7 +9,7 @@ export const plus: typeof english = {
       target: '目標',
       example: '表示例',
     },
-    outlook: { title: '体重の見通しと、あなたの消費量', message: '毎日の記録から推定します' },
+    outlook: { title: '体重の見通しと消費カロリー', message: '毎日の記録から推定します' },
     comparisons: { title: '平均と比較', message: '先週との違いや、基準値との差がわかります' },
     allowance: { title: 'AIは1日{{allowance}}回、広告なし', message: 'Web検索に対応。相談の履歴も無制限' },
     periodLabel: 'お支払いプラン',
@@ -86,6 +86,7 @@ export const plus: typeof english = {
       renewing: 'Plus',
       ending: 'Plus',
       gracePeriod: 'Plus',
+      renewalDue: '更新の確認待ち',
     },
     statuses: {
       free: '記録・トレンド・レポートはずっと無料です。',
@@ -96,9 +97,9 @@ export const plus: typeof english = {
       ending: '{{date}}に終了（自動更新オフ）',
       gracePeriod:
         'お支払いを確認できませんでした。Plusを続けるには、{{date}}までにお支払い方法を更新してください。',
+      renewalDue: '{{date}}の更新をまだ確認できていません。オンラインで確認でき次第、Plusに戻ります。',
     },
     seePlus: 'Plusを見る',
-
     paymentProblem: 'お支払い未完了',
     manage: 'プランを管理・解約',
     manageFailed: '管理画面を開けませんでした。アプリストアから開いてください。',
@@ -107,7 +108,7 @@ export const plus: typeof english = {
     title: 'AIの残り回数',
     remainingUnit: '/ {{allowance}}回（今日）',
     summary: '今日のAIは残り{{remainingCount}}/{{allowance}}回',
-    explanation: '推定・AIレポート・相談で共通。毎日リセット。',
+    explanation: '推定・まとめ・相談で共通の回数です。毎日リセットされます。',
   },
   points: {
     title: '保有ポイント',
