@@ -1,6 +1,7 @@
 import type { RecordSummary, ReportSummary } from '@calorie-balance/contracts/summaries';
 import { buildDayTotals, RECENT_DAY_COUNT } from '../domain/day-totals';
 import { findGoalsForDate } from '../domain/goals';
+import { LIMITS } from '../domain/limits';
 import { getLocalDate, getTrailingRange, type DateRange } from '../domain/local-date';
 import type { Period } from '../domain/period';
 import { roundTo } from '../domain/rounding';
@@ -17,7 +18,12 @@ function getRecordSummary(database: Database, dateRange: DateRange, now: Date): 
   );
   return {
     weightUnit: settings.weightUnit,
-    goals: { intakeKcal, balanceKcal, targetWeightKg: roundTo(targetWeightKg, 1), saltG },
+    goals: {
+      intakeKcal,
+      balanceKcal,
+      targetWeightKg: roundTo(targetWeightKg, LIMITS.weightKg.fractionDigits),
+      saltG,
+    },
     days: listDailySummaries(database, dateRange, now).flatMap((day) => buildDayTotals(day, settings) ?? []),
   };
 }

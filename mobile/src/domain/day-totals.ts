@@ -2,6 +2,7 @@ import type { DayTotals } from '@calorie-balance/contracts/summaries';
 import { omitBy } from 'es-toolkit/object';
 import { isUndefined } from 'es-toolkit/predicate';
 import type { DailySummary } from './daily-summary';
+import { LIMITS } from './limits';
 import { METRIC_SELECTORS, type Metric } from './metrics';
 import { calculateNutrientCoverage } from './nutrient-coverage';
 import type { Nutrient } from './nutrition';
@@ -35,7 +36,7 @@ export function buildDayTotals(day: DailySummary, settings: Settings): DayTotals
       fatG: readNutrient('fat'),
       carbG: readNutrient('carb'),
       saltG: readNutrient('salt'),
-      weightKg: readMetric('weight', 1),
+      weightKg: readMetric('weight', LIMITS.weightKg.fractionDigits),
       stepCount: settings.isStepsEnabled ? readMetric('steps') : undefined,
       sleepMinutes: settings.isSleepEnabled ? readMetric('sleep') : undefined,
       waterMl: settings.isWaterEnabled ? readMetric('water') : undefined,

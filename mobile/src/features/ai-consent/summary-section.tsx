@@ -26,16 +26,28 @@ const FIELDS = [
   { key: 'waterMl', metric: 'water', unit: 'ml' },
 ] as const;
 
+type Field = (typeof FIELDS)[number];
+
+function FieldValue({ field: { key, unit }, value }: { field: Field; value: number }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber, formatSignedNumber, formatWeight, weightUnit } = useFormatters();
+  if (key === 'weightKg')
+    return <ValueText variant="label" value={formatWeight(value)} unit={t(`common.units.${weightUnit}`)} />;
+  const valueText =
+    key === 'balanceKcal' ? formatSignedNumber(value) : formatNumber(value, unit === 'g' ? 1 : 0);
+  return <ValueText variant="label" value={valueText} unit={unit && t(`common.units.${unit}`)} />;
+}
+
 function TotalsRow({ title, totals }: { title: string; totals: Omit<DayTotals, 'date'> }): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const usualColumnCount = useIsNarrowScreen() ? 3 : 4;
   const minWidth = `${Math.floor(100 / (useIsLargeText() ? 2 : usualColumnCount))}%` as const;
   return (
     <Column gap="sm" style={styles.row}>
       <Text weight="semibold">{title}</Text>
       <Row canWrap align="flex-start" style={styles.grid}>
-        {FIELDS.map(({ key, metric, unit }) => {
+        {FIELDS.map((field) => {
+          const { key, metric } = field;
           const value = totals[key];
           if (value === undefined) return null;
           const isEstimated = key === 'restingKcal' && totals.isRestingEstimated;
@@ -44,11 +56,7 @@ function TotalsRow({ title, totals }: { title: string; totals: Omit<DayTotals, '
               <Text variant="caption" color="textSecondary">
                 {t(isEstimated ? 'ai.sentData.estimatedResting' : `common.metrics.${metric}`)}
               </Text>
-              <ValueText
-                variant="label"
-                value={formatNumber(value, unit === 'g' || unit === 'kg' ? 1 : 0)}
-                unit={unit && t(`common.units.${unit}`)}
-              />
+              <FieldValue field={field} value={value} />
             </Column>
           );
         })}

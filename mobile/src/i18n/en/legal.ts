@@ -45,7 +45,7 @@ export const privacyPolicy = {
     },
     ai: {
       title: 'AI features',
-      body: 'After you agree, the text or photo you submit and summaries of your records go through our server to OpenAI (estimates and AI reports) or Anthropic (Ask). Summaries hold totals, never food names. You can withdraw your consent in Settings.',
+      body: 'After you agree, the text or photo you submit and summaries of your records go through our server to OpenAI (estimates and report summaries) or Anthropic (Ask). Summaries hold totals, never food names. With Plus, the AI may search the web using words from your request. You can withdraw your consent in Settings.',
     },
     server: {
       title: 'What our server keeps',

@@ -47,7 +47,7 @@ export const privacyPolicy: typeof englishPrivacyPolicy = {
     },
     ai: {
       title: 'AI機能',
-      body: '同意をいただいた後、入力した文章や写真と記録の集計を、運営者のサーバー経由でOpenAI（推定・AIレポート）またはAnthropic（相談）に送信します。集計に食品名は含みません。同意は設定からいつでも撤回できます。',
+      body: '同意をいただいた後、入力した文章や写真と記録の集計を、運営者のサーバー経由でOpenAI（推定・レポートのまとめ）またはAnthropic（相談）に送信します。集計に食品名は含みません。Plusでは、入力した言葉を使ってAIがWeb検索を行うことがあります。同意は設定からいつでも撤回できます。',
     },
     server: {
       title: 'サーバーに保存する情報',
