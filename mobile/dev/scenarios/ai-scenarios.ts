@@ -78,6 +78,7 @@ export const AI_SCENARIOS: ScenariosByName = {
   'estimate-timeout': buildScenario({ failure: buildRejection('deadline_exceeded') }),
   'estimate-unreachable': buildScenario({ failure: { reason: 'offline' } }),
   'estimate-server-error': buildScenario({ failure: buildRejection('provider_unavailable') }),
+  'estimate-in-progress': buildScenario({ failure: buildRejection('request_in_progress') }),
   'estimate-rate-limited': buildScenario({ failure: buildRejection('too_many_attempts') }),
   'estimate-failed': buildScenario({ failure: { reason: 'invalidResponse' } }),
   'estimate-no-food': buildScenario({ failure: buildRejection('no_food_found') }, listPhotoSteps),
@@ -97,6 +98,15 @@ export const AI_SCENARIOS: ScenariosByName = {
     { press: t('common.entryKinds.exercise') },
   ]),
   'ai-summary': buildReportScenario({}, 'ai.report.title'),
+  'ai-summary-outdated': buildScenario({ setUpRecords: setUpDemo }, (t) => [
+    { press: t('common.tabs.reports') },
+    { press: t('ai.report.run') },
+    { press: t('entry.addTitle') },
+    { fill: t('fields.name'), text: t('ai.meal.examples.ramen') },
+    { fill: t('fields.numbers.mealKcal.label'), text: '550' },
+    { press: t('common.save') },
+    { scrollTo: t('ai.report.title') },
+  ]),
   'ai-summary-pending': buildReportScenario({ failure: 'stalled' }, 'ai.report.pending'),
   'ai-summary-failed': buildReportScenario(
     { failure: buildRejection('provider_unavailable') },

@@ -2,11 +2,15 @@ import { act, screen } from '@testing-library/react-native';
 import { buildRejection } from '../../dev/fakes/fake-ai-client';
 import { openAiEstimate, renderAppWithAi } from '../../test/ai-actions';
 import { fillField, pressButton } from '../../test/user-actions';
+import type { ServerFailure } from '../services/server-result';
 
-it('repeats the request ID when a timeout is retried', async () => {
-  const { services } = await renderAppWithAi({ failure: { reason: 'timeout' } });
+it.each<[string, ServerFailure]>([
+  ['That took too long', { reason: 'timeout' }],
+  ['Still working on it', buildRejection('request_in_progress')],
+])('repeats the request ID on a retry after "%s"', async (failureTitle, failure) => {
+  const { services } = await renderAppWithAi({ failure });
   await openAiEstimate('Beef bowl');
-  await screen.findByText('That took too long');
+  await screen.findByText(failureTitle);
   services.aiClient.setFailure(null);
 
   await pressButton('Try again');
@@ -14,6 +18,29 @@ it('repeats the request ID when a timeout is retried', async () => {
   await screen.findByText('710 kcal');
   const [firstRequest, secondRequest] = services.aiClient.sentRequests;
   expect(secondRequest).toEqual(firstRequest);
+});
+
+it('repeats the request ID when Estimate is pressed after a failure', async () => {
+  const { services } = await renderAppWithAi({ failure: { reason: 'timeout' } });
+  await openAiEstimate('Beef bowl');
+  await screen.findByText('That took too long');
+
+  await pressButton('Estimate');
+
+  const [firstRequest, secondRequest] = services.aiClient.sentRequests;
+  expect(secondRequest).toEqual(firstRequest);
+});
+
+it('sends a retry although its first attempt spent the last request', async () => {
+  const { services } = await renderAppWithAi({ usedCount: 4, failure: { reason: 'offline' } });
+  await openAiEstimate('Beef bowl');
+  services.account.setUsedCount(5);
+  await act(services.device.enterForeground);
+  await screen.findByText('0 of 5 left');
+
+  await pressButton('Try again');
+
+  expect(services.aiClient.sentRequests).toHaveLength(2);
 });
 
 it('uses a new request ID after too_many_attempts', async () => {
@@ -84,6 +111,14 @@ it('offers points to a Plus user at the limit', async () => {
   await openAiEstimate('Beef bowl');
 
   expect(await screen.findByRole('button', { name: 'Get points' })).toBeOnTheScreen();
+});
+
+it('disables Estimate at the limit', async () => {
+  await renderAppWithAi({ usedCount: 5 });
+
+  await openAiEstimate('Beef bowl');
+
+  expect(await screen.findByRole('button', { name: 'Estimate' })).toBeDisabled();
 });
 
 it('removes the limit message at midnight', async () => {

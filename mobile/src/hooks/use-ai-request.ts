@@ -24,6 +24,8 @@ interface AiResponse {
 interface AiTask<Response> {
   /** The default is a new ID. A retry repeats it, so the server charges once. */
   requestId?: string;
+  /** A retry is sent past the limit too: its first attempt may have spent the last request. */
+  isRetry?: boolean;
   /** Runs once the request is permitted, and not on a retry. Resolving to false abandons the request. */
   prepareRequest?: () => Promise<boolean>;
   sendRequest: (fields: AiRequest, signal: AbortSignal) => Promise<ServerResult<Response>>;
@@ -62,11 +64,11 @@ export function useAiRequest(): AiRequestControls {
   }
 
   async function runTask<Response extends AiResponse>(
-    { prepareRequest, sendRequest, onSuccess }: AiTask<Response>,
+    { isRetry, prepareRequest, sendRequest, onSuccess }: AiTask<Response>,
     requestId: string,
     signal: AbortSignal,
   ): Promise<AiFailure | 'limitReached' | null> {
-    if (readAvailableCount() === 0) return 'limitReached';
+    if (!isRetry && readAvailableCount() === 0) return 'limitReached';
     if (!(await requestConsent()) || signal.aborted) return null;
     setState({ status: 'pending' });
     if (prepareRequest && !(await prepareRequest())) return null;
@@ -91,6 +93,7 @@ export function useAiRequest(): AiRequestControls {
       // The server limits how often one ID can be repeated.
       const retryTask = {
         requestId: failure === 'rateLimited' ? undefined : requestId,
+        isRetry: true,
         sendRequest,
         onSuccess,
       };

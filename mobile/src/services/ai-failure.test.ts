@@ -3,6 +3,7 @@ import { classifyAiFailure } from './ai-failure';
 
 it.each([
   ['allowance_exhausted', 'limitReached'],
+  ['request_in_progress', 'inProgress'],
   ['too_many_attempts', 'rateLimited'],
   ['too_many_registrations', 'rateLimited'],
   ['deadline_exceeded', 'timeout'],

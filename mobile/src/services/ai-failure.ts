@@ -7,6 +7,7 @@ export type AiFailure =
   | 'timeout'
   | 'cancelled'
   | 'serverError'
+  | 'inProgress'
   | 'rateLimited'
   | 'estimateFailed'
   | 'noFood'
@@ -23,7 +24,7 @@ const FAILURES_BY_REASON = {
 
 const FAILURES_BY_CODE: ReadonlyMap<string | undefined, Classification> = new Map<ErrorCode, Classification>([
   ['allowance_exhausted', 'limitReached'],
-  ['request_in_progress', 'rateLimited'],
+  ['request_in_progress', 'inProgress'],
   ['estimate_failed', 'estimateFailed'],
   ['no_food_found', 'noFood'],
   ['answer_refused', 'refused'],

@@ -24,6 +24,7 @@ const FAILURE_STYLES: Record<AiFailure, IconStyle> = {
   timeout: { icon: Timer, color: 'danger' },
   cancelled: { icon: CircleSlash, color: 'salt' },
   serverError: { icon: ServerCrash, color: 'danger' },
+  inProgress: { icon: Hourglass, color: 'primary' },
   rateLimited: { icon: Hourglass, color: 'plus' },
   estimateFailed: { icon: SearchX, color: 'danger' },
   noFood: { icon: SearchX, color: 'salt' },

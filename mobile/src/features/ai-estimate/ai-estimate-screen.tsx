@@ -79,7 +79,9 @@ export function AiEstimateScreen({ route }: StaticScreenProps<AiEstimateParams>)
 
   function submitSubject(): void {
     setPhotoFailure(null);
-    runEstimate(subject);
+    // A new request ID would be charged again if only the response of the failed request was lost.
+    if (state.status === 'failed' && !isResultCurrent) state.retryRequest();
+    else runEstimate(subject);
   }
 
   // The tap in Add Entry already asked for an estimate. Without consent, the user sees the input first.
@@ -98,7 +100,7 @@ export function AiEstimateScreen({ route }: StaticScreenProps<AiEstimateParams>)
           result={result}
           isResultCurrent={isResultCurrent}
           isPending={isPending}
-          canEstimate={isValidSubject(subject)}
+          canEstimate={isValidSubject(subject) && state.status !== 'limitReached'}
           onEstimate={submitSubject}
         />
       }

@@ -42,12 +42,12 @@ export function useMealEstimate(): MealEstimateControls {
     }
 
     // Returning to an earlier input, as by removing the last comment, spends no allowance.
-    const knownResult = results.find((known) =>
-      isEqual([known.subject, known.comments], [subject, comments]),
+    const cachedResult = results.find((candidate) =>
+      isEqual([candidate.subject, candidate.comments], [subject, comments]),
     );
-    if (knownResult) {
+    if (cachedResult) {
       request.resetRequest();
-      showResult(knownResult);
+      showResult(cachedResult);
     } else {
       startRequest<MealEstimateResponse>({
         sendRequest: (fields, signal) => aiClient.estimateMeal({ ...fields, ...subject, comments }, signal),

@@ -8,7 +8,7 @@ import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { Conversation } from './use-conversation';
 
-/** Stands where the next answer will be: its progress, its failure, or Retry for an earlier failure. */
+/** Renders the progress or failure of the current request, or Retry for a stored question without an answer. */
 export function AnswerStatus({ conversation }: { conversation: Conversation }): ReactElement | null {
   const { state, messages, cancelRequest, retryQuestion } = conversation;
   const { t } = useTranslation();

@@ -34,11 +34,13 @@ export function useConversation(threadId: string, newReport: ReportSummary | und
     );
   }
 
-  function requestAnswer(questionId: string, prepareRequest?: () => Promise<boolean>): void {
+  /** Without `storeQuestion`, the question is already in the thread. */
+  function requestAnswer(questionId: string, storeQuestion?: () => Promise<boolean>): void {
     startRequest({
       // With the question's ID, a retry after a restart is also charged once.
       requestId: questionId,
-      prepareRequest,
+      isRetry: storeQuestion === undefined,
+      prepareRequest: storeQuestion,
       sendRequest(fields, signal) {
         const summary = getRecentSummary(database, clock.getNow());
         const history = buildChatHistory(listMessages(database, threadId));

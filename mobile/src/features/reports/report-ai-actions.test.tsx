@@ -45,7 +45,18 @@ it('offers a new summary once the records change', async () => {
 
   await addMeal('Banana', '93');
 
-  expect(await screen.findByRole('button', { name: 'Summarize with AI' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Summarize again' })).toBeOnTheScreen();
+});
+
+it('keeps the outdated summary visible', async () => {
+  await openWeeklyReport();
+  await pressButton('Summarize with AI');
+  await screen.findByText(SUMMARY_TEXT);
+
+  await addMeal('Banana', '93');
+
+  await screen.findByText('Your records have changed since this summary.');
+  expect(screen.getByText(SUMMARY_TEXT)).toBeOnTheScreen();
 });
 
 it('attaches the report to a question through "Ask about this"', async () => {

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AiAnswer } from '../../components/ai/ai-answer';
 import { AiButton } from '../../components/ai/ai-button';
@@ -20,10 +20,10 @@ import { useNow } from '../../hooks/use-now';
 import { useServices } from '../../hooks/use-services';
 import { Button, TextButton } from '../../ui/button';
 import { Card, CardHeader } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
+import { Column, Row, Separator } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
-/** A summary is kept until its records change. Today's expenditure, which grows by itself, is no change. */
+/** A summary is current until its records change. Today's expenditure, which grows by itself, is no change. */
 function buildSummaryKey({ days, ...report }: ReportSummary, language: string): unknown[] {
   const stableDays = days.map((day) => (day.isPartial ? [day.intakeKcal, day.weightKg] : day));
   return ['aiSummary', language, report, stableDays];
@@ -37,12 +37,22 @@ function AiSummaryCard({ report }: { report: ReportSummary }): ReactElement {
   const allowanceLabel = useAllowanceLabel('long');
   const { state, startRequest, cancelRequest } = useAiRequest();
   const queryKey = buildSummaryKey(report, useFormatters().language);
-  const { data: answer } = useQuery<AnswerResponse>({ queryKey, queryFn: skipToken, gcTime: Infinity });
+  const { data: currentAnswer } = useQuery<AnswerResponse>({
+    queryKey,
+    queryFn: skipToken,
+    gcTime: Infinity,
+  });
+  // The user spent a request on this answer, so it stays visible when a sync or an entry changes the key.
+  const [latestAnswer, setLatestAnswer] = useState<AnswerResponse>();
+  const answer = currentAnswer ?? latestAnswer;
 
   function generateSummary(): void {
     startRequest({
       sendRequest: (fields, signal) => aiClient.generateReport({ ...fields, report }, signal),
-      onSuccess: (response) => queryClient.setQueryData(queryKey, response),
+      onSuccess(response) {
+        queryClient.setQueryData(queryKey, response);
+        setLatestAnswer(response);
+      },
     });
   }
 
@@ -52,12 +62,17 @@ function AiSummaryCard({ report }: { report: ReportSummary }): ReactElement {
   return (
     <Card>
       <CardHeader title={t('ai.report.title')} iconStyle={{ icon: Sparkles, color: 'primary' }} />
-      {answer ? (
-        <AiAnswer text={answer.text} sources={answer.sources} />
-      ) : (
+      {answer && <AiAnswer text={answer.text} sources={answer.sources} />}
+      {!currentAnswer && (
         <Column gap="md">
-          <Text color="textSecondary">{t('ai.report.intro')}</Text>
-          <AiButton label={t('ai.report.run')} tone="neutral" isCompact onPress={generateSummary} />
+          {answer && <Separator />}
+          <Text color="textSecondary">{t(answer ? 'ai.report.outdated' : 'ai.report.intro')}</Text>
+          <AiButton
+            label={t(answer ? 'ai.report.runAgain' : 'ai.report.run')}
+            tone="neutral"
+            isCompact
+            onPress={generateSummary}
+          />
           <Row gap="sm" justify="space-between" canWrap>
             <Text variant="label" weight="regular" color="textSecondary">
               {allowanceLabel}
@@ -78,6 +93,7 @@ function AiSummaryCard({ report }: { report: ReportSummary }): ReactElement {
 export function ReportAiActions({ period }: { period: Period }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { language } = useFormatters();
   const now = useNow();
   const report = useLocalQuery(['reportSummary', period, now], (database) =>
     getReportSummary(database, period, now),
@@ -86,7 +102,7 @@ export function ReportAiActions({ period }: { period: Period }): ReactElement | 
 
   return (
     <>
-      <AiSummaryCard key={period.size + period.startDate} report={report} />
+      <AiSummaryCard key={language + period.size + period.startDate} report={report} />
       <Button
         label={t('ai.report.ask')}
         icon={MessageCircle}

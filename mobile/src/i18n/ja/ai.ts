@@ -29,11 +29,15 @@ export const ai: typeof english = {
   failures: {
     unreachable: {
       title: 'サーバーに接続できません',
-      message: '通信状況を確認して、もう一度お試しください。',
+      message: '通信環境を確認して、もう一度お試しください。',
     },
     timeout: { title: '時間内に応答がありませんでした', message: '利用回数は減っていません。' },
     cancelled: { title: 'キャンセルしました', message: 'いつでも送り直せます。' },
     serverError: { title: 'サーバーで問題が発生しました', message: '利用回数は減っていません。' },
+    inProgress: {
+      title: 'まだ処理中です',
+      message: '少し待ってからお試しください。利用回数が二重に減ることはありません。',
+    },
     rateLimited: {
       title: '一時的に利用が制限されています',
       message: '時間をおいて、もう一度お試しください。',
@@ -97,6 +101,8 @@ export const ai: typeof english = {
     title: 'AIによるまとめ',
     intro: 'このレポートの注目点と、次に試せることをまとめます。',
     run: 'AIでまとめる',
+    runAgain: 'まとめ直す',
+    outdated: 'このまとめの作成後に、記録が更新されました。',
     pending: 'まとめています…',
     ask: 'この内容を相談する',
   },
