@@ -21,7 +21,7 @@ type HealthRecords =
 export interface HealthRead {
   records: HealthRecords;
   dateRange: DateRange;
-  /** Before this date the platform may have withheld records, so their absence means nothing. */
+  /** Before this date the platform may have withheld records, so a missing one is not a deletion. */
   completeFromDate: LocalDate;
 }
 

@@ -22,7 +22,7 @@ export function refreshWidget(
   }
 }
 
-/** Moves the widget on to the current date and time while the app is closed. */
+/** Rebuilds the widget timeline for the current time while the app is closed. */
 export async function refreshWidgetInBackground(
   services: Pick<Services, 'databaseFile' | 'clock' | 'device' | 'homeWidget'>,
 ): Promise<void> {

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useServices } from './use-services';
 import { useSettings } from './use-settings';
 
-/** Keeps the crash reporter in step with the user's setting. */
+/** Enables or disables the crash reporter when `isCrashReportingEnabled` changes. */
 export function useCrashReporting(): void {
   const { crashReporter } = useServices();
   const { isCrashReportingEnabled } = useSettings();

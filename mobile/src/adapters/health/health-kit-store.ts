@@ -83,7 +83,7 @@ async function getHistoryStartDate(metric: HealthMetric, today: LocalDate): Prom
   return lastIncompleteDate < today ? addDays(lastIncompleteDate, 1) : today;
 }
 
-/** A statistics query merges the iPhone's and the Watch's samples, whose plain sum counts much twice. */
+/** A statistics query merges the iPhone's and the Watch's samples, whose sum double-counts overlaps. */
 async function readDailyTotals(metric: AggregatedMetric, dateRange: DateRange): Promise<DailyTotal[]> {
   const buckets = await queryWhenUnlocked(() =>
     queryStatisticsCollectionForQuantity(

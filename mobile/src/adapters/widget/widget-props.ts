@@ -4,7 +4,7 @@ import { COLORS } from '../../ui/theme';
 
 export const WIDGET_NAME = 'BalanceWidget';
 
-/** A layout runs outside the app and cannot read its modules, so the theme travels with the snapshot. */
+/** A layout runs outside the app and cannot read its modules, so the themes are passed as props. */
 export interface WidgetProps {
   snapshot: WidgetSnapshot;
   themes: typeof COLORS;

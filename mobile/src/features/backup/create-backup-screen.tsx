@@ -42,10 +42,10 @@ export function CreateBackupScreen(): ReactElement {
         <ListGroup>
           <ListRow
             iconStyle={{ icon: FileLock, color: 'salt' }}
-            title={file.fileName}
-            subtitle={t('backup.create.fileSize', {
+            title={t('backup.create.fileSize', {
               size: formatNumber(Math.ceil(file.content.length / BYTES_PER_KB)),
             })}
+            subtitle={file.fileName}
           />
         </ListGroup>
       </CenteredState>

@@ -51,8 +51,10 @@ export function NewPasswordStep({ stage, onSubmit }: NewPasswordStepProps): Reac
           {...fieldProps}
           name="password"
           label={t('backup.password')}
+          placeholder={t('backup.create.minLength', { length: MIN_PASSWORD_LENGTH })}
           rules={{ validate: validateLength, deps: 'confirmation' }}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => setFocus('confirmation')}
         />
         <PasswordField

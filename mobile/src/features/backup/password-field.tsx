@@ -13,7 +13,10 @@ import { TextField } from '../../ui/text-field';
 interface PasswordFieldProps<Values extends FieldValues>
   extends
     Pick<UseControllerProps<Values, FieldPathByValue<Values, string>>, 'control' | 'name' | 'rules'>,
-    Pick<TextEntryProps, 'autoFocus' | 'enterKeyHint' | 'readOnly' | 'onSubmitEditing'> {
+    Pick<
+      TextEntryProps,
+      'autoFocus' | 'enterKeyHint' | 'placeholder' | 'readOnly' | 'submitBehavior' | 'onSubmitEditing'
+    > {
   label: string;
   isRevealed: boolean;
 }

@@ -46,7 +46,7 @@ it.each(['keyUnavailable', 'encryptionUnavailable'] as const)(
 it('starts onboarding after a confirmed reset', async () => {
   await renderRecoveryScreen();
 
-  await pressButton('Start again');
+  await pressButton('Start from scratch');
   await pressButton('Delete and start again');
 
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();

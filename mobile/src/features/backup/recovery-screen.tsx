@@ -25,8 +25,9 @@ export function RecoveryScreen({ reason, onReopen }: RecoveryScreenProps): React
   const showToast = useShowToast();
   const [isRestoreOpen, setIsRestoreOpen] = useState(false);
   const [isResetSheetOpen, setIsResetSheetOpen] = useState(false);
-  // These two failures say nothing against the file, and a new one would fail in the same way.
+  // The file is not the cause of these two failures, so a new file would fail in the same way.
   const canReplaceFile = reason !== 'keyUnavailable' && reason !== 'encryptionUnavailable';
+  const needsBackup = reason === 'keyMissing';
 
   async function retryOpening(): Promise<void> {
     const isOpened = await onReopen();
@@ -49,12 +50,16 @@ export function RecoveryScreen({ reason, onReopen }: RecoveryScreenProps): React
         title={t('recovery.title')}
         message={t(`recovery.reasons.${reason}`)}
       >
-        <Button label={t('common.tryAgain')} onPress={retryOpening} />
+        <Button
+          label={t('common.tryAgain')}
+          tone={needsBackup ? 'secondary' : 'primary'}
+          onPress={retryOpening}
+        />
         {canReplaceFile && (
           <>
             <Button
               label={t('backup.restore.title')}
-              tone="secondary"
+              tone={needsBackup ? 'primary' : 'secondary'}
               onPress={() => setIsRestoreOpen(true)}
             />
             <TextButton

@@ -11,7 +11,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { Card, CardHeader } from '../../ui/card';
 import { Column, Separator } from '../../ui/layout';
 import { Footnote } from '../../ui/list';
-import { StateCard } from '../../ui/state-card';
+import { CenteredState } from '../../ui/state-card';
 import { Text } from '../../ui/text';
 import { ValueText } from '../../ui/value-text';
 
@@ -36,9 +36,9 @@ export function ImportSummary({
   if (dateRange === null) {
     const title = t('importExport.import.nothingNewTitle');
     return duplicateCount > 0 ? (
-      <StateCard icon={CopyCheck} color="primary" title={title} message={duplicatesText} />
+      <CenteredState icon={CopyCheck} color="primary" title={title} message={duplicatesText} />
     ) : (
-      <StateCard icon={FileX} color="fat" title={title} message={t('importExport.import.allSkipped')} />
+      <CenteredState icon={FileX} color="fat" title={title} message={t('importExport.import.allSkipped')} />
     );
   }
 

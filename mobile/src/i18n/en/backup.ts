@@ -14,6 +14,7 @@ export const backup = {
     heading: 'Choose a password',
     message: 'Every record and setting goes into one file, encrypted with this password.',
     confirmation: 'Password again',
+    minLength: '{{length}} characters or more',
     tooShort: 'Use at least {{length}} characters',
     mismatch: 'The two passwords don’t match',
     warningTitle: 'This password can’t be recovered',
@@ -26,7 +27,7 @@ export const backup = {
     readyMessage:
       'Check that it arrived where you sent it, such as your cloud drive. If you closed the share sheet, it hasn’t been saved.',
     shareAgain: 'Save or send the file',
-    fileSize: '{{size}} KB · Encrypted',
+    fileSize: 'Encrypted file · {{size}} KB',
   },
   restore: {
     title: 'Restore from a backup',

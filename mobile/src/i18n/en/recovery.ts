@@ -18,7 +18,7 @@ export const recovery = {
   restoreFailed:
     'Couldn’t restore. Your backup file is unchanged. Check your phone’s free storage and try again.',
   resetFailed: 'Couldn’t delete the records. Restart the phone and try again.',
-  reset: 'Start again',
+  reset: 'Start from scratch',
   resetTitle: 'Delete these records and start again?',
   resetMessage: 'The records on this phone will be deleted for good. Backup files aren’t affected.',
   resetConfirm: 'Delete and start again',

@@ -17,6 +17,7 @@ export const backup: typeof english = {
     heading: 'パスワードを設定',
     message: 'すべての記録と設定を、このパスワードで暗号化して1つのファイルにまとめます。',
     confirmation: 'パスワード（確認）',
+    minLength: '{{length}}文字以上',
     tooShort: '{{length}}文字以上で入力してください',
     mismatch: 'パスワードが一致しません',
     warningTitle: 'パスワードは再発行できません',
@@ -29,7 +30,7 @@ export const backup: typeof english = {
     readyMessage:
       '保存先にファイルがあることを確認してください。共有画面をそのまま閉じた場合は、まだ保存されていません。',
     shareAgain: 'ファイルを保存・送信',
-    fileSize: '{{size}} KB・暗号化済み',
+    fileSize: '暗号化済み・{{size}} KB',
   },
   restore: {
     title: 'バックアップから復元',
