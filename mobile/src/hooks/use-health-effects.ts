@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { publishDailyState } from '../actions/publish-daily-state';
 import type { MainMealSlot } from '../domain/meal-slots';
 import { useHasProfile } from './use-has-profile';
@@ -20,24 +21,30 @@ function isSyncDue(lastAttemptAt: Date | null, now: Date): boolean {
 
 /** Syncs on launch, on foreground, at intervals, at midnight and after a restore. Each sync ends by publishing. */
 function useAutomaticSync(hasProfile: boolean): void {
-  const { device } = useServices();
+  const { clock, device } = useServices();
   const syncHealth = useSyncHealth();
   const now = useNow();
   const hasSyncStates = useHealthSyncStates().length > 0;
   const lastAttemptAt = useRef<Date | null>(null);
 
   useEffect(() => {
+    // Timers also fire during a background task, when the health store cannot be read.
+    const isDue = AppState.currentState !== 'background' && isSyncDue(lastAttemptAt.current, now);
     if (!hasProfile) {
       lastAttemptAt.current = null;
-    } else if (!hasSyncStates || isSyncDue(lastAttemptAt.current, now)) {
+    } else if (!hasSyncStates || isDue) {
       lastAttemptAt.current = now;
       void syncHealth();
     }
   }, [hasProfile, hasSyncStates, now, syncHealth]);
 
   useEffect(() => {
-    if (hasProfile) return device.subscribeToForeground(() => void syncHealth());
-  }, [hasProfile, device, syncHealth]);
+    if (!hasProfile) return;
+    return device.subscribeToForeground(() => {
+      lastAttemptAt.current = clock.getNow();
+      void syncHealth();
+    });
+  }, [hasProfile, clock, device, syncHealth]);
 }
 
 /** A deleted database file leaves its widget and notifications behind. */

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
+import { AppState } from 'react-native';
 import {
   aggregateGroupByPeriod,
   readRecords,
@@ -57,6 +58,10 @@ async function readAllPages<Type extends RecordType>(
   while (page.pageToken) {
     page = await readRecords(recordType, { timeRangeFilter, pageToken: page.pageToken });
     records.push(...page.records);
+  }
+  // In the background, Health Connect omits other apps' records, which a sync would treat as deleted.
+  if (AppState.currentState === 'background') {
+    throw new Error(`readRecords for recordType ${recordType} ended while the app was in the background`);
   }
   return records;
 }

@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import type * as HealthConnect from 'react-native-health-connect';
 import { createFakeClock } from '../../../dev/fakes/fake-clock';
 import { createFakeDevice } from '../../../dev/fakes/fake-device';
@@ -28,7 +29,10 @@ function buildSleepPeriod(startHour: number, endHour: number) {
   return { startTime: `2027-01-13T${startHour}:00:00Z`, endTime: `2027-01-13T${endHour}:00:00Z` };
 }
 
-beforeEach(() => jest.resetAllMocks());
+beforeEach(() => {
+  jest.resetAllMocks();
+  AppState.currentState = 'active';
+});
 
 it.each([
   [1, 'unsupported'],
@@ -203,6 +207,13 @@ it('follows page tokens until an empty one', async () => {
     .mockResolvedValueOnce({ records: [{ ...record, metadata: { id: 'a2' } }], pageToken: '' });
 
   expect(await store.readSamples('bodyFat', DATE_RANGE)).toMatchObject([{ id: 'a1' }, { id: 'a2' }]);
+});
+
+it('rejects a read that ends in the background', async () => {
+  healthConnect.readRecords.mockResolvedValue({ records: [] });
+  AppState.currentState = 'background';
+
+  await expect(store.readSamples('weight', DATE_RANGE)).rejects.toThrow('in the background');
 });
 
 it('opens Google Play while an update is required', async () => {
