@@ -52,6 +52,7 @@ export function createFakeNotificationScheduler(clock: Clock): FakeNotificationS
     },
     cancelNotification: async (id) => void pendingById.delete(id),
     cancelAllNotifications: async () => pendingById.clear(),
+    dismissDeliveredNotifications: async () => void deliveredNotifications.splice(0),
     subscribeToTaps(listener) {
       tapListener = listener;
       if (launchSlot) listener(launchSlot);

@@ -50,34 +50,21 @@ it('adds nothing when a file is imported again after the meal times changed', as
   expect(preview).toMatchObject({ newEntries: NO_ENTRIES });
 });
 
-it('adds nothing for a UTC timestamp that was imported in another time zone', async () => {
-  const newYorkTime = {
-    occurredAt: Date.parse('2027-01-10T03:00Z'),
+it.each([
+  ['a UTC timestamp', '2027-01-10T03:00Z'],
+  ['a clock time', '2027-01-09 22:00'],
+])('adds nothing for %s that was imported in another time zone', async (_, dateText) => {
+  const storedWeight = buildWeightEntry({
+    occurredAt: Date.parse('2027-01-09T22:00-05:00'),
     utcOffsetMinutes: -300,
     localDate: '2027-01-09',
-  };
-  const database = await createTestDatabase({
-    weights: [buildWeightEntry({ ...newYorkTime, weightKg: 70 })],
+    weightKg: 70,
   });
+  const database = await createTestDatabase({ weights: [storedWeight] });
 
-  const preview = await previewImport({ database, clock }, 'Date,Weight (kg)\n2027-01-10T03:00Z,70', {});
+  const preview = await previewImport({ database, clock }, `Date,Weight (kg)\n${dateText},70`, {});
 
-  expect(preview).toMatchObject({ newEntries: NO_ENTRIES });
-});
-
-it('adds nothing for a clock time that was imported in another time zone', async () => {
-  const newYorkTime = {
-    occurredAt: Date.parse('2027-01-10T07:00-05:00'),
-    utcOffsetMinutes: -300,
-    localDate: '2027-01-10',
-  };
-  const database = await createTestDatabase({
-    weights: [buildWeightEntry({ ...newYorkTime, weightKg: 70 })],
-  });
-
-  const preview = await previewImport({ database, clock }, 'Date,Weight (kg)\n2027-01-10 07:00,70', {});
-
-  expect(preview).toMatchObject({ newEntries: NO_ENTRIES });
+  expect(preview).toMatchObject({ newEntries: NO_ENTRIES, duplicateCount: 1 });
 });
 
 it('adds the second of two equal rows when one is stored', async () => {

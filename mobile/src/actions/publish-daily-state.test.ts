@@ -112,16 +112,36 @@ it('reports a widget failure and still schedules the notifications', async () =>
   expect(context.notificationScheduler.listPendingNotifications()).toHaveLength(42);
 });
 
-it('clears the widget and the notifications when there is no profile', async () => {
-  const context = await createPublishedContext();
-  context.database.delete(profiles).run();
+describe('without a profile', () => {
+  it('cancels the scheduled notifications', async () => {
+    const context = await createPublishedContext();
+    context.database.delete(profiles).run();
 
-  await publishDailyState(context);
+    await publishDailyState(context);
 
-  expect(context.notificationScheduler.listPendingNotifications()).toEqual([]);
-  expect(context.homeWidget.getVisibleSnapshot()).toMatchObject({
-    balanceText: '–',
-    remainingText: '',
-    headline: 'Open the app',
+    expect(context.notificationScheduler.listPendingNotifications()).toEqual([]);
+  });
+
+  it('dismisses the delivered notifications', async () => {
+    const context = await createPublishedContext();
+    context.clock.setNow(new Date(`${TODAY}T11:30`));
+    context.database.delete(profiles).run();
+
+    await publishDailyState(context);
+
+    expect(context.notificationScheduler.deliveredNotifications).toEqual([]);
+  });
+
+  it('clears the widget', async () => {
+    const context = await createPublishedContext();
+    context.database.delete(profiles).run();
+
+    await publishDailyState(context);
+
+    expect(context.homeWidget.getVisibleSnapshot()).toMatchObject({
+      balanceText: '–',
+      remainingText: '',
+      headline: 'Open the app',
+    });
   });
 });

@@ -90,4 +90,6 @@ export async function scheduleMealNotifications(dependencies: Dependencies): Pro
     if (!remindersById.has(id)) await scheduler.cancelNotification(id);
   }
   currentSchedules.set(scheduler, { language, permission, remindersById });
+  // After "Delete all data", a delivered reminder would still show the deleted kcal.
+  if (findProfile(dependencies.database) === null) await scheduler.dismissDeliveredNotifications();
 }

@@ -25,6 +25,7 @@ export interface NotificationScheduler {
   scheduleNotification: (notification: MealNotification) => Promise<void>;
   cancelNotification: (id: string) => Promise<void>;
   cancelAllNotifications: () => Promise<void>;
+  dismissDeliveredNotifications: () => Promise<void>;
   /** Reports each tap once, including the one that launched the app. Returns the unsubscribe function. */
   subscribeToTaps: (listener: (slot: MainMealSlot) => void) => () => void;
 }

@@ -67,6 +67,7 @@ export function createExpoNotificationScheduler(): NotificationScheduler {
     scheduleNotification,
     cancelNotification: Notifications.cancelScheduledNotificationAsync,
     cancelAllNotifications: Notifications.cancelAllScheduledNotificationsAsync,
+    dismissDeliveredNotifications: Notifications.dismissAllNotificationsAsync,
     subscribeToTaps,
   };
 }
