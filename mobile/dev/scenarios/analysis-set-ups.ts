@@ -1,5 +1,10 @@
 import { saveCardConfigs } from '../../src/database/card-configs';
-import { buildDefaultCardConfig, CARD_IDS, type CardId } from '../../src/domain/card-configs';
+import {
+  buildDefaultCardConfig,
+  CARD_IDS,
+  type CardConfig,
+  type CardId,
+} from '../../src/domain/card-configs';
 import { buildMealEntry } from '../seeds/builders';
 import { getDemoFood } from '../seeds/demo-menu';
 import { seedRecords } from '../seeds/seed-records';
@@ -13,10 +18,14 @@ export function combineSetUps(...setUps: SetUp[]): SetUp {
   };
 }
 
-/** Returns a set-up that hides every Trends card except `cardIds`. */
-export function createVisibleCardsSetUp(cardIds: readonly CardId[]): SetUp {
+/** Returns a set-up that hides every Trends card except `cardIds`, and applies `overrides` to all cards. */
+export function createVisibleCardsSetUp(
+  cardIds: readonly CardId[],
+  overrides: Partial<CardConfig> = {},
+): SetUp {
   const configs = CARD_IDS.map((cardId) => ({
     ...buildDefaultCardConfig(cardId),
+    ...overrides,
     isVisible: cardIds.includes(cardId),
   }));
   return ({ database }) => saveCardConfigs(database, configs);

@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { PeriodSize } from '../../src/domain/period';
+import { setUpPlus } from './account-set-ups';
+import { combineSetUps, createVisibleCardsSetUp } from './analysis-set-ups';
 import type { Scenario, ScenariosByName, ScenarioStep } from './scenario';
 import { setUpDemo, setUpDemoDay, setUpExtremeValues, setUpNewUser } from './set-ups';
 import {
@@ -44,6 +46,17 @@ function listRunningTotalSteps(t: TFunction): ScenarioStep[] {
 
 const LAST_MONTH = { size: 'month', isPrevious: true } as const;
 
+const setUpEnergyCards = combineSetUps(
+  setUpDemo,
+  createVisibleCardsSetUp(['intake', 'expenditure']),
+  setUpPlus,
+);
+const setUpHealthCards = combineSetUps(
+  setUpDemo,
+  createVisibleCardsSetUp(['steps', 'sleep', 'water']),
+  setUpPlus,
+);
+
 export const TRENDS_SCENARIOS: ScenariosByName = {
   trends: buildScenario({}),
   'trends-today': buildScenario({ size: 'day' }),
@@ -63,6 +76,10 @@ export const TRENDS_SCENARIOS: ScenariosByName = {
     ...LAST_MONTH,
     listFurtherSteps: (t) => [{ scrollTo: t('trends.macronutrients.title') }],
   }),
+  'trends-energy': buildScenario({ ...LAST_MONTH, setUp: setUpEnergyCards }),
+  'trends-energy-day': buildScenario({ size: 'day', isPrevious: true, setUp: setUpEnergyCards }),
+  'trends-health': buildScenario({ setUp: setUpHealthCards }),
+  'trends-health-day': buildScenario({ size: 'day', isPrevious: true, setUp: setUpHealthCards }),
   'trends-overlays': buildScenario({ ...LAST_MONTH, setUp: setUpOverlays }),
   'trends-menu-locked': buildScenario({ listFurtherSteps: (t) => [buildMenuStep(t, 'balance')] }),
   'trends-menu-range': buildScenario({

@@ -4,6 +4,7 @@ import { getTrailingRange, listDates } from '../../src/domain/local-date';
 import { buildGoals, buildHealthDay, buildMealEntry, buildWeightEntry, TODAY } from '../seeds/builders';
 import { seedRecords } from '../seeds/seed-records';
 import { setUpPlus } from './account-set-ups';
+import { combineSetUps, createVisibleCardsSetUp } from './analysis-set-ups';
 import type { ScenarioContext } from './scenario';
 import { setUpDemo, setUpDemoDay } from './set-ups';
 
@@ -23,14 +24,7 @@ export async function setUpOverlays(context: ScenarioContext): Promise<void> {
   await setUpPlus(context);
 }
 
-export function setUpHiddenCards(context: ScenarioContext): void {
-  const { database } = context;
-  setUpDemoDay(context);
-  saveCardConfigs(
-    database,
-    listCardConfigs(database).map((config) => ({ ...config, isVisible: false })),
-  );
-}
+export const setUpHiddenCards = combineSetUps(setUpDemoDay, createVisibleCardsSetUp([]));
 
 export function setUpExcludedDay(context: ScenarioContext): void {
   setUpDemoDay(context);

@@ -1,10 +1,15 @@
 import { chunk } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
-import { calculateComparedAverage, getLastElapsedDate } from './comparisons';
 import type { DailySummary } from './daily-summary';
 import { addDays, countDaysBetween, getTrailingRange, type DateRange, type LocalDate } from './local-date';
-import { calculateStatistics, METRIC_SELECTORS, type MetricStatistics } from './metrics';
-import { getPeriod } from './period';
+import {
+  calculateAverage,
+  calculateStatistics,
+  listCompletedDays,
+  METRIC_SELECTORS,
+  type MetricStatistics,
+} from './metrics';
+import { getLastElapsedDate, getPeriod } from './period';
 import { KCAL_PER_KG } from './units';
 import { calculateWeightPace } from './weight-trend';
 
@@ -31,7 +36,7 @@ interface BalanceAndWeight {
 const MIN_WEEK_COUNT = 4;
 const MAX_WEEK_COUNT = 14;
 const MIN_LOGGED_DAY_COUNT = 14;
-/** Water weight alone tilts a four-week trend by about this much. */
+/** Water weight alone changes the slope of a four-week trend by about this much. */
 const PACE_TOLERANCE_KG_PER_WEEK = 0.2;
 
 /** Returns the last 4 to 14 whole weeks that reach `dateRange`, after one more for the first weight change. */
@@ -58,13 +63,13 @@ function assessAgreement(days: readonly DailySummary[]): WeightAgreement | null 
 
 /** `summaries` covers `getBalanceAndWeightRange`. Weeks with neither value are left out. */
 export function analyzeBalanceAndWeight(summaries: readonly DailySummary[]): BalanceAndWeight {
-  const completedDays = summaries.filter(({ isToday }) => !isToday);
+  const completedDays = listCompletedDays(summaries);
   const weeks = chunk(completedDays, 7).flatMap((days, weekIndex, daysByWeek): WeeklyBalance[] => {
     const previousDays = daysByWeek[weekIndex - 1];
     const [firstDay] = days;
     if (!previousDays || !firstDay) return [];
-    const weightKg = calculateComparedAverage(days, 'weight');
-    const previousWeightKg = calculateComparedAverage(previousDays, 'weight');
+    const weightKg = calculateAverage(days, 'weight');
+    const previousWeightKg = calculateAverage(previousDays, 'weight');
     return [
       {
         startDate: firstDay.localDate,

@@ -54,6 +54,11 @@ export function buildPeriodData(period: Period, summaries: readonly DailySummary
   return { period, summaries, buckets };
 }
 
+/** Returns the summary of a one-day period, and undefined for a longer period. */
+export function findSingleDay({ period, summaries }: PeriodData): DailySummary | undefined {
+  return period.size === 'day' ? summaries[0] : undefined;
+}
+
 /** Positions every day inside its bucket, for lines that keep daily detail in long periods. */
 export function listPositionedDays(buckets: readonly Bucket[]): PositionedDay[] {
   return buckets.flatMap(({ summaries, dayCount }, bucketIndex) =>

@@ -1,12 +1,12 @@
 import { TODAY } from '../../dev/seeds/builders';
 import { buildBalanceDays } from '../../test/daily-summary-builders';
 import {
-  calculateComparedAverage,
   compareWithSameWeekdays,
   getComparablePeriod,
   getComparedRanges,
   selectFourWeekComparison,
 } from './comparisons';
+import { calculateAverage } from './metrics';
 import { getPeriod } from './period';
 
 const THIS_WEEK = getPeriod('week', TODAY);
@@ -62,7 +62,7 @@ describe('selectFourWeekComparison', () => {
   it('compares an unfinished week with the same weekdays only', () => {
     const { baselineDays } = selectFourWeekComparison(FIVE_WEEKS, THIS_WEEK);
 
-    expect(calculateComparedAverage(baselineDays, 'balance')).toBe(-300);
+    expect(calculateAverage(baselineDays, 'balance')).toBe(-300);
   });
 
   it('excludes today', () => {

@@ -1,8 +1,8 @@
 import { mean } from 'es-toolkit/math';
 import type { DailySummary } from './daily-summary';
 import { addDays, countDaysBetween, type DateRange, type LocalDate } from './local-date';
-import { calculateStatistics, METRIC_SELECTORS, type Metric } from './metrics';
-import { getPeriod, shiftPeriod, type Period } from './period';
+import { calculateAverage, listCompletedDays, METRIC_SELECTORS, type Metric } from './metrics';
+import { getLastElapsedDate, getPeriod, shiftPeriod, type Period } from './period';
 import { roundTo } from './rounding';
 
 export interface ComparedDays {
@@ -15,7 +15,7 @@ export interface ComparedRanges {
   previous: DateRange;
 }
 
-/** A value is null if no logged day stands behind it. */
+/** A value is null if none of its days is logged. */
 export interface DayComparison {
   localDate: LocalDate;
   balanceKcal: number | null;
@@ -31,10 +31,6 @@ interface ComparedAverages {
 
 export const BASELINE_WEEK_COUNT = 4;
 const BASELINE_DAY_COUNT = 7 * BASELINE_WEEK_COUNT;
-
-export function getLastElapsedDate({ endDate }: DateRange, today: LocalDate): LocalDate {
-  return endDate < today ? endDate : today;
-}
 
 /** Comparisons exist for weeks and months: a day maps to its week, a longer period to its latest month. */
 export function getComparablePeriod(period: Period, today: LocalDate): Period & { size: 'week' | 'month' } {
@@ -58,12 +54,12 @@ export function getComparedRanges(period: Period, today: LocalDate): ComparedRan
   return { current: getRange(period), previous: getRange(previousPeriod) };
 }
 
-function listCompletedDays(
+function listCompletedDaysInRange(
   summaries: readonly DailySummary[],
   { startDate, endDate }: DateRange,
 ): DailySummary[] {
-  return summaries.filter(
-    ({ localDate, isToday }) => !isToday && localDate >= startDate && localDate <= endDate,
+  return listCompletedDays(summaries).filter(
+    ({ localDate }) => localDate >= startDate && localDate <= endDate,
   );
 }
 
@@ -73,7 +69,7 @@ export function extendByBaseline({ startDate, endDate }: DateRange): DateRange {
 }
 
 function listBaselineDays(summaries: readonly DailySummary[], localDate: LocalDate): DailySummary[] {
-  return listCompletedDays(summaries, {
+  return listCompletedDaysInRange(summaries, {
     startDate: addDays(localDate, -BASELINE_DAY_COUNT),
     endDate: addDays(localDate, -1),
   });
@@ -85,7 +81,7 @@ function isSameWeekday(first: DailySummary, second: DailySummary): boolean {
 
 /** An unfinished week is compared with the same weekdays only. `summaries` covers `extendByBaseline(period)`. */
 export function selectFourWeekComparison(summaries: readonly DailySummary[], period: Period): ComparedDays {
-  const currentDays = listCompletedDays(summaries, period);
+  const currentDays = listCompletedDaysInRange(summaries, period);
   const baselineDays = listBaselineDays(summaries, period.startDate).filter(
     (baselineDay) => period.size !== 'week' || currentDays.some((day) => isSameWeekday(baselineDay, day)),
   );
@@ -93,9 +89,9 @@ export function selectFourWeekComparison(summaries: readonly DailySummary[], per
 }
 
 /** Expenditure covers logged days only, so that intake minus expenditure is the balance. */
-export function calculateComparedAverage(days: readonly DailySummary[], metric: Metric): number | null {
+function calculateComparedAverage(days: readonly DailySummary[], metric: Metric): number | null {
   const includedDays = metric === 'expenditure' ? days.filter(({ isLogged }) => isLogged) : days;
-  return calculateStatistics(includedDays, METRIC_SELECTORS[metric])?.average ?? null;
+  return calculateAverage(includedDays, metric);
 }
 
 /** Returns null unless both sides have a value. */
@@ -119,14 +115,14 @@ export function compareWithSameWeekdays(
   summaries: readonly DailySummary[],
   dateRange: DateRange,
 ): DayComparison[] {
-  return listCompletedDays(summaries, dateRange).map((day) => {
+  return listCompletedDaysInRange(summaries, dateRange).map((day) => {
     const sameWeekdays = listBaselineDays(summaries, day.localDate).filter((other) =>
       isSameWeekday(other, day),
     );
     return {
       localDate: day.localDate,
       balanceKcal: METRIC_SELECTORS.balance(day),
-      baselineKcal: calculateComparedAverage(sameWeekdays, 'balance'),
+      baselineKcal: calculateAverage(sameWeekdays, 'balance'),
     };
   });
 }

@@ -1,6 +1,7 @@
 import { meanBy } from 'es-toolkit/math';
 import type { DailySummary } from './daily-summary';
 import type { EnergyRecord } from './energy-records';
+import { listCompletedDays } from './metrics';
 
 /** The recent daily expenditure as the other screens show it. */
 export interface DisplayedExpenditure {
@@ -25,7 +26,7 @@ function buildEnergyRecord({ isLogged, isToday, intakeKcal, weightKg }: DailySum
 }
 
 function calculateDisplayedExpenditure(summaries: readonly DailySummary[]): DisplayedExpenditure {
-  const recentDays = summaries.filter(({ isToday }) => !isToday).slice(-RECENT_DAY_COUNT);
+  const recentDays = listCompletedDays(summaries).slice(-RECENT_DAY_COUNT);
   const healthDays = recentDays.filter(({ healthActiveKcal }) => healthActiveKcal !== null);
   const source = healthDays.length >= MIN_HEALTH_DAY_COUNT ? 'health' : 'profile';
   return {

@@ -10,7 +10,7 @@ export interface ExpenditureEstimate {
 }
 
 interface RecordCounts {
-  /** Only days from the first weight to the last: the scale says nothing about the others. */
+  /** Only days from the first weight to the last, because no measured weight change covers the others. */
   loggedDayCount: number;
   weightCount: number;
 }

@@ -35,13 +35,17 @@ export interface MetricStatistics {
   isTodayOnly: boolean;
 }
 
+export function listCompletedDays(summaries: readonly DailySummary[]): DailySummary[] {
+  return summaries.filter(({ isToday }) => !isToday);
+}
+
 /** Returns the days that count for a metric: completed days with a value or, without any, today. */
 export function listCountedDays(
   summaries: readonly DailySummary[],
   selectValue: MetricSelector,
 ): DailySummary[] {
   const daysWithValue = summaries.filter((summary) => selectValue(summary) !== null);
-  return daysWithValue.length === 1 ? daysWithValue : daysWithValue.filter((summary) => !summary.isToday);
+  return daysWithValue.length === 1 ? daysWithValue : listCompletedDays(daysWithValue);
 }
 
 /** Returns null if no day has a value. */
@@ -59,4 +63,8 @@ export function calculateStatistics(
     dayCount: countedDays.length,
     isTodayOnly: firstDay.isToday,
   };
+}
+
+export function calculateAverage(summaries: readonly DailySummary[], metric: Metric): number | null {
+  return calculateStatistics(summaries, METRIC_SELECTORS[metric])?.average ?? null;
 }

@@ -1,4 +1,4 @@
-import { buildMealEntry, NOW } from '../../dev/seeds/builders';
+import { buildMealEntry, NOW, TODAY } from '../../dev/seeds/builders';
 import { createTestDatabase } from '../../test/test-database';
 import { listDailySummaries } from '../database/daily-summaries';
 import type { MealEntry } from './entries';
@@ -15,6 +15,12 @@ describe('calculateNutrientCoverage', () => {
     const summaries = await summarizeMeals([{ saltG: 2 }, { saltG: 0 }, { saltG: null }]);
 
     expect(calculateNutrientCoverage(summaries, 'salt')).toMatchObject({ coveredMealCount: 2, mealCount: 3 });
+  });
+
+  it("counts today's meals when no completed day states the nutrient", async () => {
+    const summaries = await summarizeMeals([{}, { localDate: TODAY, saltG: 2 }, { localDate: TODAY }]);
+
+    expect(calculateNutrientCoverage(summaries, 'salt')).toMatchObject({ coveredMealCount: 1, mealCount: 2 });
   });
 
   it.each([
@@ -43,6 +49,12 @@ describe('calculateEnergyPercents', () => {
 
   it('does not inflate a nutrient that more meals state', async () => {
     const summaries = await summarizeMeals([COMPLETE_MEAL, { kcal: 900, proteinG: 45 }]);
+
+    expect(calculateEnergyPercents(summaries)?.protein).toBe(20);
+  });
+
+  it('uses today when no completed day states a macronutrient', async () => {
+    const summaries = await summarizeMeals([{}, { ...COMPLETE_MEAL, localDate: TODAY }]);
 
     expect(calculateEnergyPercents(summaries)?.protein).toBe(20);
   });

@@ -12,12 +12,13 @@ export interface NutrientCoverage {
 
 export const MIN_COVERAGE_PERCENT = 80;
 
-/** Counts the meals of the days that count for intake. */
+/** Counts the meals of the days that count for intake, or today's if no other day states `nutrient`. */
 export function calculateNutrientCoverage(
   summaries: readonly DailySummary[],
   nutrient: Nutrient,
 ): NutrientCoverage {
-  const days = listCountedDays(summaries, METRIC_SELECTORS.intake);
+  const nutrientDays = listCountedDays(summaries, METRIC_SELECTORS[nutrient]);
+  const days = nutrientDays[0]?.isToday ? nutrientDays : listCountedDays(summaries, METRIC_SELECTORS.intake);
   const coveredMealCount = sumBy(days, ({ meals }) => meals[nutrient].coveredMealCount);
   const coveredKcal = sumBy(days, ({ meals }) => meals[nutrient].coveredKcal);
   const totalKcal = sumBy(days, ({ meals }) => meals.kcal);
@@ -35,11 +36,15 @@ function calculateEnergyFraction(days: readonly DailySummary[], nutrient: Macron
   return grams && coveredKcal > 0 ? (grams.total * KCAL_PER_GRAM[nutrient]) / coveredKcal : null;
 }
 
+function selectAnyMacronutrient(day: DailySummary): number | null {
+  return METRIC_SELECTORS.protein(day) ?? METRIC_SELECTORS.fat(day) ?? METRIC_SELECTORS.carb(day);
+}
+
 /** Returns shares of energy that add up to 100, or null unless all three nutrients are known. */
 export function calculateEnergyPercents(
   summaries: readonly DailySummary[],
 ): Record<Macronutrient, number> | null {
-  const days = listCountedDays(summaries, METRIC_SELECTORS.intake);
+  const days = listCountedDays(summaries, selectAnyMacronutrient);
   const protein = calculateEnergyFraction(days, 'protein');
   const fat = calculateEnergyFraction(days, 'fat');
   const carb = calculateEnergyFraction(days, 'carb');

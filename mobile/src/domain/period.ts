@@ -37,6 +37,10 @@ export function getPeriod(size: PeriodSize, localDate: LocalDate): Period {
   return { size, startDate: getLocalDate(start), endDate: addDays(getLocalDate(addUnits(start, 1)), -1) };
 }
 
+export function getLastElapsedDate({ endDate }: DateRange, today: LocalDate): LocalDate {
+  return endDate < today ? endDate : today;
+}
+
 /** Returns the period `periodCount` periods later, or earlier if `periodCount` is negative. */
 export function shiftPeriod({ size, startDate }: Period, periodCount: number): Period {
   return getPeriod(size, getLocalDate(CALENDAR_UNITS[size].addUnits(buildInstant(startDate), periodCount)));

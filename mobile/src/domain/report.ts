@@ -2,7 +2,13 @@ import { maxBy, minBy } from 'es-toolkit/array';
 import { GOAL_SELECTORS } from './chart-series';
 import type { DailySummary } from './daily-summary';
 import { isBalanceGoalMet, isIntakeGoalMet } from './goals';
-import { calculateStatistics, listCountedDays, METRIC_SELECTORS, type MetricStatistics } from './metrics';
+import {
+  calculateStatistics,
+  listCompletedDays,
+  listCountedDays,
+  METRIC_SELECTORS,
+  type MetricStatistics,
+} from './metrics';
 
 /** All three energies cover the same logged days, so intake minus expenditure is the balance. */
 export interface Report {
@@ -50,14 +56,14 @@ export function buildReport(summaries: readonly DailySummary[]): Report | null {
   const expenditure = calculateStatistics(countedDays, METRIC_SELECTORS.expenditure);
   if (!balance || !intake || !expenditure) return null;
 
-  const loggedDays = countedDays.filter(({ isToday }) => !isToday);
+  const loggedDays = listCompletedDays(countedDays);
   const bestDay = minBy(loggedDays, calculateGoalDistanceKcal) ?? null;
   const worstDay = maxBy(loggedDays, calculateGoalDistanceKcal) ?? null;
   return {
     balance,
     intake,
     expenditure,
-    completedDayCount: summaries.filter(({ isToday }) => !isToday).length,
+    completedDayCount: listCompletedDays(summaries).length,
     loggedDayCount: loggedDays.length,
     balanceGoalDayCount: countGoalDays(loggedDays, 'balance'),
     intakeGoalDayCount: countGoalDays(loggedDays, 'intake'),

@@ -3,7 +3,7 @@ import type { LocalDate } from '../domain/local-date';
 import { getPeriod, type Period, type PeriodSize } from '../domain/period';
 import { useToday } from './use-now';
 
-interface PeriodSelection<Size> {
+export interface PeriodSelection<Size> {
   period: Period & { size: Size };
   /** Shows the period of the new size that contains the last day of the current one, or today. */
   selectSize: (size: Size) => void;

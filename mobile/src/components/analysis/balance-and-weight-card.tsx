@@ -13,6 +13,7 @@ import { useToday } from '../../hooks/use-now';
 import type { IconStyle } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useWeightChangeFormatter } from '../charts/use-weight-change-formatter';
 import { ShareableCard } from '../sharing/shareable-card';
 import { Caption, Explanation } from './card-texts';
 import { WeeklyBalanceTable } from './weekly-balance-table';
@@ -21,7 +22,8 @@ export const BALANCE_AND_WEIGHT_STYLE: IconStyle = { icon: ArrowLeftRight, color
 
 function AgreementText({ agreement }: { agreement: WeightAgreement }): ReactElement {
   const { t } = useTranslation();
-  const { formatSignedNumber, formatWeightChange, weightUnit } = useFormatters();
+  const { formatSignedNumber } = useFormatters();
+  const formatChange = useWeightChangeFormatter();
   const { verdict } = agreement;
   return (
     <Column gap="xs">
@@ -29,8 +31,8 @@ function AgreementText({ agreement }: { agreement: WeightAgreement }): ReactElem
       <Explanation>
         {t('analysis.balanceAndWeight.explanation', {
           kcal: formatSignedNumber(agreement.averageBalanceKcal),
-          expected: `${formatWeightChange(agreement.expectedKgPerWeek)} ${weightUnit}`,
-          measured: `${formatWeightChange(agreement.measuredKgPerWeek)} ${weightUnit}`,
+          expected: formatChange(agreement.expectedKgPerWeek),
+          measured: formatChange(agreement.measuredKgPerWeek),
         })}
       </Explanation>
       {verdict !== 'matching' && (

@@ -3,16 +3,24 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
-import { ValueText, type ValuePart } from '../../ui/value-text';
+import { CompoundValueText, type ValuePart } from '../../ui/value-text';
 
-/** A card's main number, with one line of context. */
-export function Headline({ context, ...valuePart }: ValuePart & { context?: string }): ReactElement {
+/** A card's main value, such as "6 h 48 min", with one line of context. */
+export function CompoundHeadline({ parts, context }: { parts: ValuePart[]; context?: string }): ReactElement {
   return (
     <Row accessible canWrap align="baseline" justify="space-between" style={styles.headline}>
-      <ValueText {...valuePart} />
-      {context !== undefined && <Explanation>{context}</Explanation>}
+      <CompoundValueText parts={parts} />
+      {context !== undefined && (
+        <Text variant="label" color="textSecondary">
+          {context}
+        </Text>
+      )}
     </Row>
   );
+}
+
+export function Headline({ context, ...valuePart }: ValuePart & { context?: string }): ReactElement {
+  return <CompoundHeadline parts={[valuePart]} context={context} />;
 }
 
 export function Explanation({ children }: PropsWithChildren): ReactElement {

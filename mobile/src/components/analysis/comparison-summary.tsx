@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { compareAverages, type ComparedDays } from '../../domain/comparisons';
 import { useFormatters } from '../../hooks/use-formatters';
+import { Column } from '../../ui/layout';
 import { ValueText } from '../../ui/value-text';
 import { useMetricFormat } from '../charts/use-metric-format';
 import { MetricRow } from './card-row';
@@ -60,6 +61,7 @@ export function ComparisonSummary({
   const { formatSignedNumber } = useFormatters();
   const balance = compareAverages(days, 'balance');
   if (balance === null) return <Explanation>{t('analysis.comparison.empty')}</Explanation>;
+  const hasUnloggedDay = [...days.baselineDays, ...days.currentDays].some(({ isLogged }) => !isLogged);
   return (
     <>
       <Headline
@@ -71,7 +73,10 @@ export function ComparisonSummary({
       {COMPARED_METRICS.map((row) => (
         <ComparisonRow key={row.metric} {...row} days={days} />
       ))}
-      <Caption>{caption}</Caption>
+      <Column>
+        <Caption>{caption}</Caption>
+        {hasUnloggedDay && <Caption>{t('analysis.comparison.loggedDaysOnly')}</Caption>}
+      </Column>
     </>
   );
 }

@@ -3,8 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getBalanceColor, useBalanceLegend } from '../../components/charts/balance-chart';
 import { useMetricFormat } from '../../components/charts/use-metric-format';
-import { BASELINE_WEEK_COUNT, calculateComparedAverage, type ComparedDays } from '../../domain/comparisons';
-import { calculateStatistics, METRIC_SELECTORS, type MetricStatistics } from '../../domain/metrics';
+import { BASELINE_WEEK_COUNT, type ComparedDays } from '../../domain/comparisons';
+import {
+  calculateAverage,
+  calculateStatistics,
+  METRIC_SELECTORS,
+  type MetricStatistics,
+} from '../../domain/metrics';
 import type { Period } from '../../domain/period';
 import { useFormatters } from '../../hooks/use-formatters';
 import { BarChart, type Bar } from '../../ui/charts/bar-chart';
@@ -33,7 +38,7 @@ export function FourWeekChart({ period, days }: { period: Period; days: Compared
   const balances = [...baselineWeeks, days.currentDays].map((slotDays) =>
     calculateStatistics(slotDays, METRIC_SELECTORS.balance),
   );
-  const baselineKcal = calculateComparedAverage(days.baselineDays, 'balance');
+  const baselineKcal = calculateAverage(days.baselineDays, 'balance');
 
   function formatSlot(slotIndex: number): string {
     if (slotIndex < BASELINE_WEEK_COUNT)

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { MetricRow } from '../../components/analysis/card-row';
 import { useMetricFormat } from '../../components/charts/use-metric-format';
 import { useIsSharedImage } from '../../components/sharing/shared-image-context';
-import type { PeriodData } from '../../domain/chart-buckets';
+import { findSingleDay, type PeriodData } from '../../domain/chart-buckets';
 import { calculateStatistics, METRIC_SELECTORS } from '../../domain/metrics';
 import { countGoalDays } from '../../domain/report';
 import { useHealthAccess } from '../../hooks/use-health-access';
 import { TextButton } from '../../ui/button';
 import { CompoundValueText } from '../../ui/value-text';
 import { DayGoalRow } from './day-goal-row';
-import { findSingleDay } from './report-props';
 
 export const HABIT_METRICS = ['steps', 'sleep', 'water'] as const;
 

@@ -8,7 +8,7 @@ import { METRIC_STYLES } from '../../components/icon-styles';
 import { ShareableCard } from '../../components/sharing/shareable-card';
 import type { DailySummary } from '../../domain/daily-summary';
 import { calculateNutrientGoalG } from '../../domain/goals';
-import { calculateStatistics, listCountedDays, METRIC_SELECTORS } from '../../domain/metrics';
+import { calculateAverage, listCountedDays, METRIC_SELECTORS } from '../../domain/metrics';
 import { calculateEnergyPercents, calculateNutrientCoverage } from '../../domain/nutrient-coverage';
 import { NUTRIENTS, type Nutrient } from '../../domain/nutrition';
 import { useFormatters } from '../../hooks/use-formatters';
@@ -25,7 +25,7 @@ function NutrientRow({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const coverageText = useCoverageText(calculateNutrientCoverage(loggedDays, nutrient));
-  const averageG = calculateStatistics(loggedDays, METRIC_SELECTORS[nutrient])?.average;
+  const averageG = calculateAverage(loggedDays, nutrient);
   const goalG = meanBy(loggedDays, ({ goals }) => calculateNutrientGoalG(goals, nutrient));
   const percent = nutrient === 'salt' ? undefined : calculateEnergyPercents(loggedDays)?.[nutrient];
   const fractionDigits = nutrient === 'salt' ? 1 : 0;
@@ -37,7 +37,7 @@ function NutrientRow({
           ? label
           : t('reports.nutrients.share', { label, percent: formatNumber(percent) })
       }
-      value={averageG === undefined ? t('common.noValue') : formatNumber(averageG, fractionDigits)}
+      value={averageG === null ? t('common.noValue') : formatNumber(averageG, fractionDigits)}
       unit={t('home.nutrientGoal', { grams: formatNumber(goalG, fractionDigits) })}
       fraction={(averageG ?? 0) / goalG}
       color={nutrient}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsSharedImage } from '../../components/sharing/shared-image-context';
 import type { LocalDate } from '../../domain/local-date';
+import { useOpenTimeline } from '../../hooks/use-open-timeline';
 import { Button } from '../../ui/button';
-import { useOpenTimeline } from './use-open-timeline';
 
 export function OpenTimelineButton({ localDate }: { localDate: LocalDate }): ReactElement | null {
   const { t } = useTranslation();

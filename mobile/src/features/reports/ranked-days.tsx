@@ -10,13 +10,13 @@ import type { DailySummary } from '../../domain/daily-summary';
 import type { Period } from '../../domain/period';
 import { calculateGoalDifferenceKcal } from '../../domain/report';
 import { useFormatters } from '../../hooks/use-formatters';
+import { useOpenTimeline } from '../../hooks/use-open-timeline';
 import { Card, CardHeader } from '../../ui/card';
 import type { IconStyle } from '../../ui/icon';
 import { EqualColumns } from '../../ui/layout';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import type { ReportProps } from './report-props';
-import { useOpenTimeline } from './use-open-timeline';
 
 type Rank = 'best' | 'worst';
 

@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BalanceAndWeightCard } from '../../components/analysis/balance-and-weight-card';
 import { PlusGate } from '../../components/plus-gate';
+import { findSingleDay } from '../../domain/chart-buckets';
 import { BodyCard } from './body-card';
 import { DayGoalsCard } from './day-goals-card';
 import { FourWeekCard } from './four-week-card';
 import { MealsCard } from './meals-card';
 import { NutrientsCard } from './nutrients-card';
 import { ReportAiActions } from './report-ai-actions';
-import { findSingleDay, type ReportProps } from './report-props';
+import type { ReportProps } from './report-props';
 import { TotalsCard } from './totals-card';
 
 export function ReportDetails({ data, report }: ReportProps): ReactElement {

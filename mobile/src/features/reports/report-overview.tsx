@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../../components/analysis/card-texts';
+import { StatisticsRow, type Statistic } from '../../components/analysis/statistics-row';
 import { BalanceChart } from '../../components/charts/balance-chart';
 import { MealSlotChart } from '../../components/charts/meal-slot-chart';
+import { findSingleDay } from '../../domain/chart-buckets';
 import { calculateWeightChangeKg } from '../../domain/weight-change';
 import { useFormatters } from '../../hooks/use-formatters';
 import { Card } from '../../ui/card';
 import { Separator } from '../../ui/layout';
 import { OpeningSentence } from './opening-sentence';
 import { RankedDays } from './ranked-days';
-import { findSingleDay, type ReportProps } from './report-props';
-import { StatisticsRow, type Statistic } from './statistics-row';
+import type { ReportProps } from './report-props';
 
 const PLOT_HEIGHT = 104;
 
@@ -53,6 +55,9 @@ export function ReportOverview({ data, report }: ReportProps): ReactElement {
             buildWeightStatistic(),
           ]}
         />
+        {isAverage && report.loggedDayCount < report.completedDayCount && (
+          <Caption>{t('reports.averageBasis', { count: report.loggedDayCount })}</Caption>
+        )}
       </Card>
       {!singleDay && <RankedDays data={data} report={report} />}
     </>

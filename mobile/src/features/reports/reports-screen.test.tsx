@@ -33,6 +33,12 @@ describe('the weekly report', () => {
     ).toBeOnTheScreen();
   });
 
+  it('names the days behind its averages when a day is not logged', async () => {
+    await openReports({ records: { meals: THIS_WEEK.meals.slice(1) } });
+
+    expect(await screen.findByText('Eaten and burned cover the 2 logged days.')).toBeOnTheScreen();
+  });
+
   it('says "Today so far" when today is the only logged day', async () => {
     await openReports({ records: { meals: [buildMealEntry({ kcal: 650 })] } });
 
@@ -55,7 +61,7 @@ describe('the weekly report', () => {
   it('states the coverage of a nutrient that some meals lack', async () => {
     await openReports({ records: THIS_WEEK });
 
-    expect(await screen.findByText('from 2 of 3 meals')).toBeOnTheScreen();
+    expect(await screen.findByText('From 2 of 3 meals')).toBeOnTheScreen();
   });
 
   it('shares a PNG that is named after the period', async () => {

@@ -3,18 +3,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Explanation } from '../../components/analysis/card-texts';
 import { ProgressRow } from '../../components/analysis/progress-row';
+import { StatisticsRow } from '../../components/analysis/statistics-row';
 import { ShareableCard } from '../../components/sharing/shareable-card';
+import { listCountedDays, METRIC_SELECTORS } from '../../domain/metrics';
 import { useFormatters } from '../../hooks/use-formatters';
 import { Column, Separator } from '../../ui/layout';
 import type { ReportProps } from './report-props';
-import { StatisticsRow } from './statistics-row';
 
 export function TotalsCard({ data, report }: ReportProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatSignedNumber } = useFormatters();
   const unit = t('common.units.kcal');
   const { loggedDayCount } = report;
-  const hasEstimatedResting = data.summaries.some((day) => day.isLogged && day.resting.source !== 'health');
+  const hasEstimatedResting = listCountedDays(data.summaries, METRIC_SELECTORS.balance).some(
+    ({ resting }) => resting.source !== 'health',
+  );
   const dayCounts = [
     { name: 'loggedDays', count: loggedDayCount, total: report.completedDayCount, color: 'textSecondary' },
     { name: 'balanceGoal', count: report.balanceGoalDayCount, total: loggedDayCount, color: 'expenditure' },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MetricRow } from '../../components/analysis/card-row';
+import { useWeightChangeFormatter } from '../../components/charts/use-weight-change-formatter';
 import { getTrailingRange } from '../../domain/local-date';
 import type { Period } from '../../domain/period';
 import { calculateWeightChangeKg } from '../../domain/weight-change';
@@ -14,7 +15,8 @@ const LOOKBACK_DAY_COUNT = 31;
 /** The period's last daily weight, with its change since the first or, for one day, since the previous. */
 export function WeightRow({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatWeight, formatWeightChange, weightUnit } = useFormatters();
+  const { formatDate, formatWeight, weightUnit } = useFormatters();
+  const formatChange = useWeightChangeFormatter();
   const isDaily = period.size === 'day';
   const summaries = useDailySummaries(
     isDaily ? getTrailingRange(period.endDate, LOOKBACK_DAY_COUNT) : period,
@@ -29,9 +31,7 @@ export function WeightRow({ period }: { period: Period }): ReactElement {
   const changeKg = calculateWeightChangeKg(comparedDays);
   const date = formatDate(firstDay.localDate, 'monthDay');
   const subtitle =
-    changeKg === null
-      ? date
-      : t('trends.readings.change', { change: `${formatWeightChange(changeKg)} ${weightUnit}`, date });
+    changeKg === null ? date : t('trends.readings.change', { change: formatChange(changeKg), date });
   return (
     <MetricRow metric="weight" subtitle={subtitle}>
       <ValueText variant="title" value={formatWeight(lastDay.weightKg)} unit={weightUnit} />

@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { PLUS_ENTITLEMENT, setUpAccount } from '../../../dev/scenarios/account-set-ups';
+import { combineSetUps, createVisibleCardsSetUp } from '../../../dev/scenarios/analysis-set-ups';
 import { buildMealEntry } from '../../../dev/seeds/builders';
 import { renderApp } from '../../../test/render-app';
-import { inspectChart, openTrends, showOnlyCard } from '../../../test/trends-actions';
+import { inspectChart, openTrends } from '../../../test/trends-actions';
 import { fillField, pressButton, selectOption } from '../../../test/user-actions';
 import { listCardConfigs } from '../../database/card-configs';
 import type { CardConfig } from '../../domain/card-configs';
@@ -15,14 +16,12 @@ const meals = [
 
 /** Plus expires at 16:00 today. */
 async function openIntakeCard(config: Partial<CardConfig> = {}) {
+  const entitlement = { ...PLUS_ENTITLEMENT, expiresAt: new Date('2027-01-14T16:00').getTime() };
   const app = await renderApp({
     records: { meals },
-    async setUp(context) {
-      showOnlyCard(context, 'intake', config);
-      await setUpAccount(context, {
-        entitlement: { ...PLUS_ENTITLEMENT, expiresAt: new Date('2027-01-14T16:00').getTime() },
-      });
-    },
+    setUp: combineSetUps(createVisibleCardsSetUp(['intake'], config), (context) =>
+      setUpAccount(context, { entitlement }),
+    ),
   });
   await openTrends();
   return app;
@@ -60,13 +59,20 @@ describe('overlays', () => {
     expect(await screen.findByText('Average of Jan 1 – 10: 2,100 kcal')).toBeOnTheScreen();
   });
 
-  it('returns to the basic view and keeps the setting when Plus lapses', async () => {
-    const { services, database } = await openIntakeCard({ overlay: 'movingAverage' });
+  it('returns to the basic view when Plus lapses', async () => {
+    const { services } = await openIntakeCard({ overlay: 'movingAverage' });
     await screen.findByText('7-day average');
 
     await act(() => services.clock.setNow(new Date('2027-01-14T16:01')));
 
     await waitFor(() => expect(screen.queryByText('7-day average')).not.toBeOnTheScreen());
+  });
+
+  it('keeps the stored overlay when Plus lapses', async () => {
+    const { services, database } = await openIntakeCard({ overlay: 'movingAverage' });
+
+    await act(() => services.clock.setNow(new Date('2027-01-14T16:01')));
+
     expect(listCardConfigs(database)).toContainEqual(
       expect.objectContaining({ cardId: 'intake', overlay: 'movingAverage' }),
     );
@@ -84,7 +90,7 @@ describe('sharing', () => {
     ]);
   });
 
-  it('adds the period and the app name to the image and leaves out the menu button', async () => {
+  it('adds the period and the app name to the image', async () => {
     await openIntakeCard();
 
     await pressButton('Eaten options');
@@ -92,6 +98,14 @@ describe('sharing', () => {
 
     expect(await screen.findByText('Jan 11 – 17, 2027')).toBeOnTheScreen();
     expect(screen.getByText('Calorie Balance')).toBeOnTheScreen();
+  });
+
+  it('leaves the menu button out of the image', async () => {
+    await openIntakeCard();
+
+    await pressButton('Eaten options');
+    await pressButton('Share as an image');
+
     expect(screen.queryByRole('button', { name: 'Eaten options' })).not.toBeOnTheScreen();
   });
 

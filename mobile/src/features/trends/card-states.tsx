@@ -11,7 +11,7 @@ interface CardStateProps {
   action: { label: string; onPress: () => void };
 }
 
-/** Takes the place of a chart that has nothing to draw. */
+/** Replaces a chart that has no data. */
 export function EmptyChart({ message, action }: CardStateProps): ReactElement {
   const isSharedImage = useIsSharedImage();
   return (

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CardConfig } from '../../domain/card-configs';
-import type { PeriodData } from '../../domain/chart-buckets';
+import { findSingleDay, type PeriodData } from '../../domain/chart-buckets';
 import type { EntryKind } from '../../domain/entries';
 import { calculateStatistics, METRIC_SELECTORS } from '../../domain/metrics';
 import { useHealthAccess } from '../../hooks/use-health-access';
+import { useOpenTimeline } from '../../hooks/use-open-timeline';
 import { DenialNote, EmptyChart } from './card-states';
 import type { ChartCardDefinition } from './chart-cards';
 import { CoverageNote } from './views/coverage-note';
@@ -16,27 +17,21 @@ export interface ChartCardProps {
   data: PeriodData;
 }
 
-function NoEntriesState({
-  kind,
-  data: { period, summaries },
-}: {
-  kind: EntryKind;
-  data: PeriodData;
-}): ReactElement {
+function NoEntriesState({ kind, data }: { kind: EntryKind; data: PeriodData }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { localDate, isExcluded } = summaries.at(-1) ?? {};
-  if (kind === 'meal' && period.size === 'day' && isExcluded) {
-    const openTimeline = (): void =>
-      navigation.navigate('Tabs', { screen: 'Timeline', params: { localDate } });
+  const openTimeline = useOpenTimeline();
+  const singleDay = findSingleDay(data);
+  if (kind === 'meal' && singleDay?.isExcluded) {
     return (
       <EmptyChart
         message={t('trends.excludedDay')}
-        action={{ label: t('trends.openTimeline'), onPress: openTimeline }}
+        action={{ label: t('trends.openTimeline'), onPress: () => openTimeline(singleDay.localDate) }}
       />
     );
   }
-  const openAddEntry = (): void => navigation.navigate('AddEntry', { kind, localDate });
+  const openAddEntry = (): void =>
+    navigation.navigate('AddEntry', { kind, localDate: data.summaries.at(-1)?.localDate });
   return (
     <EmptyChart
       message={t('trends.noData')}
@@ -56,7 +51,7 @@ export function ChartCardBody({ definition, config, data }: ChartCardProps): Rea
     hasData = () => true,
     entryKind,
     healthMetrics = [],
-    nutrients = [],
+    nutrients,
   } = definition;
   const { period, summaries } = data;
   const statistics = hasData(summaries) ? calculateStatistics(summaries, METRIC_SELECTORS[metric]) : null;
@@ -80,15 +75,15 @@ export function ChartCardBody({ definition, config, data }: ChartCardProps): Rea
     );
   }
 
-  const daySummary = period.size === 'day' ? summaries[0] : undefined;
+  const singleDay = findSingleDay(data);
   return (
     <>
-      {daySummary ? (
-        <DayView metric={metric} summary={daySummary} value={statistics.total} />
+      {singleDay ? (
+        <DayView metric={metric} summary={singleDay} value={statistics.total} />
       ) : (
         <PeriodView key={period.size} metric={metric} data={data} statistics={statistics} config={config} />
       )}
-      <CoverageNote summaries={summaries} nutrients={nutrients} />
+      {nutrients && <CoverageNote summaries={summaries} nutrients={nutrients} />}
       {denialNote}
     </>
   );

@@ -26,7 +26,7 @@ const OVERLAY_STYLES: Record<OverlayKind, IconStyle> = {
   rangeAverage: { icon: CalendarRange, color: 'primary' },
 };
 
-/** Moving one end of the range past the other takes that one along. */
+/** A start date after the end date, or the reverse, sets both to the selected date. */
 function AverageRangeRows({ config }: { config: CardConfig }): ReactElement {
   const { t } = useTranslation();
   const updateConfig = useUpdateCardConfig(config.cardId);
@@ -83,7 +83,7 @@ export function OverlayOptions({
   }
 
   function selectOverlay(overlay: OverlayKind): void {
-    // An average belongs on the daily bars, so choosing one leaves the running total.
+    // Overlays are drawn on the daily bars only, so selecting one resets `isCumulative`.
     void updateConfig({ overlay, isCumulative: config.isCumulative && overlay === 'none' });
   }
 

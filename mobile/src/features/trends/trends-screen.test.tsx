@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { createVisibleCardsSetUp } from '../../../dev/scenarios/analysis-set-ups';
 import { setUpHiddenCards } from '../../../dev/scenarios/trends-set-ups';
 import { buildGoals, buildHealthDay, buildMealEntry, buildWeightEntry } from '../../../dev/seeds/builders';
 import type { SeedRecords } from '../../../dev/seeds/seed-records';
 import { renderApp } from '../../../test/render-app';
-import { inspectChart, openTrends, showOnlyCard } from '../../../test/trends-actions';
+import { inspectChart, openTrends } from '../../../test/trends-actions';
 import { pressButton, selectOption } from '../../../test/user-actions';
 import type { CardId } from '../../domain/card-configs';
 import { convertToKg } from '../../domain/units';
@@ -23,7 +24,7 @@ const WEEK_RECORDS = {
 };
 
 async function openCard(cardId: CardId, records: SeedRecords = {}) {
-  await renderApp({ records, setUp: (context) => showOnlyCard(context, cardId) });
+  await renderApp({ records, setUp: createVisibleCardsSetUp([cardId]) });
   await openTrends();
 }
 
@@ -92,6 +93,23 @@ describe('Balance', () => {
     await selectOption('Day');
 
     expect(await inspectChart(/through the day/, 1)).toBe('15:20, −1,350 kcal, Eaten 650 − Burned 2,000');
+  });
+});
+
+describe('Burned', () => {
+  it('also states the average of the logged days when a day is not logged', async () => {
+    await openCard('expenditure', {
+      meals: WEEK_RECORDS.meals,
+      healthDays: [
+        buildHealthDay({ localDate: MONDAY, restingKcal: 1600, activeKcal: 400 }),
+        buildHealthDay({ localDate: TUESDAY, restingKcal: 1600, activeKcal: 1400 }),
+        buildHealthDay({ localDate: WEDNESDAY, restingKcal: 1600, activeKcal: 600 }),
+      ],
+    });
+
+    expect(
+      await screen.findByText('Balance and Reports use the 2 logged days: 2,100 kcal a day.'),
+    ).toBeOnTheScreen();
   });
 });
 

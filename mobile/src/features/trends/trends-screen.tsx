@@ -6,8 +6,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AdBanner } from '../../components/ad-banner';
-import { PeriodPager, TodayChip } from '../../components/period-pager';
-import { TabScreen } from '../../components/tab-screen';
+import { PeriodScreen } from '../../components/period-screen';
 import type { CardConfig } from '../../domain/card-configs';
 import { buildPeriodData } from '../../domain/chart-buckets';
 import type { PeriodSize } from '../../domain/period';
@@ -16,7 +15,6 @@ import { usePeriodSelection } from '../../hooks/use-period-selection';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
-import { SegmentedControl } from '../../ui/segmented-control';
 import { CenteredState } from '../../ui/state-card';
 import { SPACING } from '../../ui/theme';
 import { TrendCard } from './trend-card';
@@ -53,7 +51,8 @@ function AllCardsHiddenState(): ReactElement {
 export function TrendsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { period, selectSize, selectPeriod } = usePeriodSelection<PeriodSize>('week');
+  const selection = usePeriodSelection<PeriodSize>('week');
+  const { period } = selection;
   const summaries = useDailySummaries(period);
   const data = useMemo(() => buildPeriodData(period, summaries), [period, summaries]);
   const visibleConfigs = useCardConfigs().filter(({ isVisible }) => isVisible);
@@ -64,29 +63,18 @@ export function TrendsScreen(): ReactElement {
   }));
 
   return (
-    <TabScreen
+    <PeriodScreen
       title={t('common.tabs.trends')}
-      isScrollable={false}
-      actions={
-        <>
-          <TodayChip period={period} onChange={selectPeriod} />
-          <IconButton
-            icon={SlidersHorizontal}
-            label={t('trends.editCards.title')}
-            onPress={() => navigation.navigate('EditCards')}
-          />
-        </>
+      selection={selection}
+      sizeOptions={sizeOptions}
+      action={
+        <IconButton
+          icon={SlidersHorizontal}
+          label={t('trends.editCards.title')}
+          onPress={() => navigation.navigate('EditCards')}
+        />
       }
     >
-      <View style={styles.controls}>
-        <SegmentedControl
-          label={t('trends.period.label')}
-          options={sizeOptions}
-          value={period.size}
-          onChange={selectSize}
-        />
-        <PeriodPager period={period} onChange={selectPeriod} />
-      </View>
       <FlashList
         // A new order starts at the top; the list would otherwise stay on the card that was first.
         key={visibleConfigs.map(getCardId).join()}
@@ -94,21 +82,20 @@ export function TrendsScreen(): ReactElement {
         keyExtractor={getCardId}
         // One type for each card keeps the list from reusing a card's state for another card.
         getItemType={getCardId}
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <View style={styles.item}>
             <TrendCard config={item} data={data} />
+            {index === 0 && <AdBanner />}
           </View>
         )}
         ListEmptyComponent={AllCardsHiddenState}
-        ListFooterComponent={AdBanner}
         contentContainerStyle={styles.list}
       />
-    </TabScreen>
+    </PeriodScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SPACING.lg },
   list: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  item: { paddingBottom: SPACING.md },
+  item: { gap: SPACING.md, paddingBottom: SPACING.md },
 });

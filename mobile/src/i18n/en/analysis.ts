@@ -65,6 +65,7 @@ export const analysis = {
     context: 'vs {{previous}}',
     transition: '{{from}} → {{to}}',
     caption: 'Daily averages over the same number of days: {{previous}} → {{current}}.',
+    loggedDaysOnly: 'Calories cover logged days only.',
     chartSummary: 'Chart of the daily balance, compared with: {{baseline}}.',
     notStarted: 'The comparison starts tomorrow, once the first day is complete.',
     empty: 'Nothing to compare yet. Both periods need a logged day.',

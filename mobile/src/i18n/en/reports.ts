@@ -1,5 +1,4 @@
 export const reports = {
-  sizeLabel: 'Report',
   sizes: { day: 'Daily', week: 'Weekly', month: 'Monthly' },
   share: 'Share this report',
   ofDays_one: 'of {{count}} day',
@@ -24,6 +23,8 @@ export const reports = {
     },
   },
   averages: { intake: 'Eaten a day', expenditure: 'Burned a day' },
+  averageBasis_one: 'Eaten and burned cover the {{count}} logged day.',
+  averageBasis_other: 'Eaten and burned cover the {{count}} logged days.',
   weightChange: 'Weight change',
   ranking: {
     best: 'Best day',

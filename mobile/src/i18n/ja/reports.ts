@@ -1,7 +1,6 @@
 import type { reports as english } from '../en/reports';
 
 export const reports: typeof english = {
-  sizeLabel: 'レポートの種類',
   sizes: { day: '日次', week: '週次', month: '月次' },
   share: 'このレポートを共有',
   ofDays_one: '/ {{count}}日',
@@ -26,9 +25,11 @@ export const reports: typeof english = {
     },
   },
   averages: { intake: '摂取（1日平均）', expenditure: '消費（1日平均）' },
+  averageBasis_one: '摂取と消費は、食事を記録した{{count}}日分の値です。',
+  averageBasis_other: '摂取と消費は、食事を記録した{{count}}日分の平均です。',
   weightChange: '体重の変化',
   ranking: {
-    best: 'ベストの日',
+    best: 'ベストな日',
     worst: '差が最大の日',
     weekday: '{{name}}曜',
     closest: '{{date}}・目標に最も近い',

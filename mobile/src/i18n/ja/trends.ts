@@ -5,7 +5,7 @@ export const trends: typeof english = {
   excludedDay: 'この日は集計から除外されています',
   checkHealthData: 'ヘルスケア連携を確認',
   openTimeline: 'タイムラインで変更',
-  todaySoFar: '今日の現時点',
+  todaySoFar: '今日（現時点）',
   perDay: '{{unit}} / 日',
   inTotal: '{{unit}}（累計）',
   coverage: '食事{{total}}件中{{covered}}件から集計',
@@ -13,6 +13,10 @@ export const trends: typeof english = {
   goalDays_other: '{{count}}日中{{met}}日達成',
   loggedDays_one: '{{count}}日中{{logged}}日記録',
   loggedDays_other: '{{count}}日中{{logged}}日記録',
+  loggedDayExpenditure_one:
+    '収支とレポートは、食事を記録した{{count}}日分（{{kcal}}\u00A0kcal）で計算します。',
+  loggedDayExpenditure_other:
+    '収支とレポートは、食事を記録した{{count}}日分（平均{{kcal}}\u00A0kcal）で計算します。',
   goalFraction: '目標の{{percent}}%',
   healthDenial: 'ヘルスケア連携：{{status}}',
   add: { meal: '食事を記録する', exercise: '運動を記録する', weight: '測定値を記録する' },
@@ -46,8 +50,6 @@ export const trends: typeof english = {
     dailyAverage: '1日平均',
     weightEquivalent: '体重換算',
     goalMet: '目標達成',
-    goalMetUnit_one: '/ {{count}}日',
-    goalMetUnit_other: '/ {{count}}日',
     runningTotal: '累計',
     showRunningTotal: '累計を表示',
     showDailyBars: '日ごとの収支を表示',

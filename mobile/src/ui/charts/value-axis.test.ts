@@ -29,25 +29,49 @@ it('starts at zero for positive bars', () => {
   ).toBe(0);
 });
 
-it('covers every value and has at least two ticks', () => {
-  const valueArbitrary = fc.integer({ min: -100_000, max: 100_000 });
-  fc.assert(
-    fc.property(
-      fc.array(valueArbitrary, { minLength: 1 }),
-      fc.array(valueArbitrary),
-      fc.boolean(),
-      (values, goalValues, includesZero) => {
-        const { minValue, maxValue, ticks } = calculateValueAxis({
-          values,
-          goalValues,
-          minSpan: 1,
-          includesZero,
-        });
+it.each([
+  [
+    [-750, 380],
+    [-500, 0, 500],
+  ],
+  [
+    [-200, 900],
+    [-500, 0, 500],
+  ],
+  [
+    [-1400, 20],
+    [-1500, -1000, -500, 0],
+  ],
+])('gives signed values %j the ticks %j', (values, expectedTicks) => {
+  const { ticks } = calculateValueAxis({ values, goalValues: [], minSpan: 400, includesZero: true });
 
-        expect(minValue).toBeLessThanOrEqual(Math.min(...values));
-        expect(maxValue).toBeGreaterThanOrEqual(Math.max(...values));
-        expect(ticks.length).toBeGreaterThanOrEqual(2);
-      },
-    ),
-  );
+  expect(ticks).toEqual(expectedTicks);
+});
+
+describe('for any input', () => {
+  const valueArbitrary = fc.integer({ min: -100_000, max: 100_000 });
+  const inputArbitrary = fc.record({
+    values: fc.array(valueArbitrary, { minLength: 1 }),
+    goalValues: fc.array(valueArbitrary),
+    minSpan: fc.constant(1),
+    includesZero: fc.boolean(),
+  });
+
+  it('covers every value', () => {
+    fc.assert(
+      fc.property(inputArbitrary, (input) => {
+        const { minValue, maxValue } = calculateValueAxis(input);
+
+        expect(input.values.filter((value) => value < minValue || value > maxValue)).toEqual([]);
+      }),
+    );
+  });
+
+  it('has at least two ticks', () => {
+    fc.assert(
+      fc.property(inputArbitrary, (input) => {
+        expect(calculateValueAxis(input).ticks.length).toBeGreaterThanOrEqual(2);
+      }),
+    );
+  });
 });

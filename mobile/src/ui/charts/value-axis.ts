@@ -1,4 +1,5 @@
-import { ticks as listTicks, tickStep } from 'd3-array';
+import { ascending, ticks as listTicks, tickStep } from 'd3-array';
+import { union } from 'es-toolkit/array';
 
 interface ValueAxisInput {
   values: readonly number[];
@@ -7,11 +8,14 @@ interface ValueAxisInput {
   includesZero: boolean;
 }
 
-export interface ValueAxis {
+interface Scale {
   minValue: number;
   maxValue: number;
   ticks: number[];
   fractionDigits: number;
+}
+
+export interface ValueAxis extends Scale {
   /** The latest goal that lies outside the axis. */
   distantGoal: number | null;
 }
@@ -21,6 +25,8 @@ type Extent = [low: number, high: number];
 const USUAL_TICK_COUNT = 3;
 const FINER_TICK_COUNT = 5;
 const MAX_TICK_COUNT = 6;
+/** A value closer to zero than this fraction of a step does not extend the axis to the next tick. */
+const MIN_LABELED_STEP_FRACTION = 0.2;
 /** A goal further from the data than this many times the data's span would flatten the series. */
 const MAX_GOAL_DISTANCE_RATIO = 2;
 const PADDING_RATIO = 0.08;
@@ -36,12 +42,28 @@ function getDataExtent({ values, minSpan, includesZero }: ValueAxisInput): Exten
   return [low - missingSpan / 2, high + missingSpan / 2];
 }
 
-/** d3 treats the count as a hint. If it gives too few ticks, a finer step is used unless that crowds the axis. */
-function chooseTickCount(minValue: number, maxValue: number): number {
-  const countTicks = (hint: number): number => listTicks(minValue, maxValue, hint).length;
+/** Extends `[minValue, maxValue]` to the first tick on each side of zero that `dataExtent` reaches into. */
+function buildScale([minValue, maxValue]: Extent, dataExtent: Extent, tickCountHint: number): Scale {
+  const step = tickStep(minValue, maxValue, tickCountHint);
+  const crossesZero = dataExtent[0] < 0 && dataExtent[1] > 0;
+  const signTicks = dataExtent
+    .filter((value) => crossesZero && Math.abs(value) >= MIN_LABELED_STEP_FRACTION * step)
+    .map((value) => Math.sign(value) * step);
+  return {
+    minValue: Math.min(minValue, ...signTicks),
+    maxValue: Math.max(maxValue, ...signTicks),
+    ticks: union(listTicks(minValue, maxValue, tickCountHint), signTicks).sort(ascending),
+    fractionDigits: Math.max(0, -Math.floor(Math.log10(step))),
+  };
+}
+
+/** d3 treats the count as a hint. If it gives too few ticks, a finer step is used unless that gives too many. */
+function chooseScale(paddedExtent: Extent, dataExtent: Extent): Scale {
+  const usualScale = buildScale(paddedExtent, dataExtent, USUAL_TICK_COUNT);
+  const finerScale = buildScale(paddedExtent, dataExtent, FINER_TICK_COUNT);
   const needsFinerStep =
-    countTicks(USUAL_TICK_COUNT) < USUAL_TICK_COUNT && countTicks(FINER_TICK_COUNT) <= MAX_TICK_COUNT;
-  return needsFinerStep ? FINER_TICK_COUNT : USUAL_TICK_COUNT;
+    usualScale.ticks.length < USUAL_TICK_COUNT && finerScale.ticks.length <= MAX_TICK_COUNT;
+  return needsFinerStep ? finerScale : usualScale;
 }
 
 /** Returns an axis with round ticks that covers `values` and the goals near them. */
@@ -60,13 +82,7 @@ export function calculateValueAxis(input: ValueAxisInput): ValueAxis {
   const startsAtZero = input.includesZero && low === 0 && !hasGoalBelow;
   const minValue = startsAtZero ? 0 : low - getPadding(hasGoalBelow);
   const maxValue = high + getPadding(input.goalValues.some((goal) => goal > high));
-  const tickCount = chooseTickCount(minValue, maxValue);
-
-  return {
-    minValue,
-    maxValue,
-    ticks: listTicks(minValue, maxValue, tickCount),
-    fractionDigits: Math.max(0, -Math.floor(Math.log10(tickStep(minValue, maxValue, tickCount)))),
-    distantGoal: input.goalValues.findLast((goal) => goal < minValue || goal > maxValue) ?? null,
-  };
+  const scale = chooseScale([minValue, maxValue], [low, high]);
+  const distantGoal = input.goalValues.findLast((goal) => goal < scale.minValue || goal > scale.maxValue);
+  return { ...scale, distantGoal: distantGoal ?? null };
 }

@@ -5,17 +5,18 @@ import { buildMealEntry } from '../../../../dev/seeds/builders';
 import type { SeedRecords } from '../../../../dev/seeds/seed-records';
 import { buildSteadyHistory } from '../../../../dev/seeds/steady-history';
 import { renderApp } from '../../../../test/render-app';
+import { openTrends } from '../../../../test/trends-actions';
 import { pressButton, selectOption } from '../../../../test/user-actions';
 import { CARD_IDS, isPlusCard, type PlusCardId } from '../../../domain/card-configs';
 
 async function openPlusCard(cardId: PlusCardId, records: SeedRecords, now?: Date) {
   await renderApp({ records, now, setUp: combineSetUps(createVisibleCardsSetUp([cardId]), setUpPlus) });
-  await pressButton('Trends');
+  await openTrends();
 }
 
 it.each(CARD_IDS.filter(isPlusCard))('opens the Paywall when a free user taps %s', async (cardId) => {
   await renderApp({ setUp: createVisibleCardsSetUp([cardId]) });
-  await pressButton('Trends');
+  await openTrends();
 
   await pressButton(/Plus$/);
 
@@ -123,7 +124,7 @@ describe('the reference values', () => {
       meals: [saltyMeal, buildMealEntry({ localDate: '2027-01-12', kcal: 500 })],
     });
 
-    expect(await screen.findByText(/from 1 of 2 meals$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/From 1 of 2 meals$/)).toBeOnTheScreen();
     expect(screen.queryByText('Above')).toBeNull();
   });
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getLastElapsedDate } from '../../../domain/comparisons';
+import { useWeightChangeFormatter } from '../../../components/charts/use-weight-change-formatter';
 import { countDaysBetween, getTrailingRange } from '../../../domain/local-date';
-import type { Period } from '../../../domain/period';
+import { getLastElapsedDate, type Period } from '../../../domain/period';
 import { judgeWeightPace, REFERENCE_VALUES } from '../../../domain/reference-values';
 import { calculateWeightPace } from '../../../domain/weight-trend';
 import { useDailySummaries } from '../../../hooks/use-daily-summaries';
@@ -16,13 +16,14 @@ const LIMIT_PERCENT = REFERENCE_VALUES.maxWeeklyWeightChangePercent;
 
 export function WeightPaceRow({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation();
-  const { formatSignedNumber, formatWeightChange, weightUnit } = useFormatters();
+  const { formatSignedNumber } = useFormatters();
+  const formatChange = useWeightChangeFormatter();
   const endDate = getLastElapsedDate(period, useToday());
   const dayCount = Math.max(MIN_TREND_DAY_COUNT, countDaysBetween(period.startDate, endDate) + 1);
   const pace = calculateWeightPace(useDailySummaries(getTrailingRange(endDate, dayCount)));
   const basisText = pace
     ? t('analysis.reference.paceDetail', {
-        change: `${formatWeightChange(pace.kgPerWeek)} ${weightUnit}`,
+        change: formatChange(pace.kgPerWeek),
         days: dayCount,
       })
     : t('analysis.reference.paceMissing');

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { StatisticsRow } from '../../../components/analysis/statistics-row';
 import type { DailySummary } from '../../../domain/daily-summary';
 import { buildReport } from '../../../domain/report';
 import { KCAL_PER_KG } from '../../../domain/units';
 import { useFormatters } from '../../../hooks/use-formatters';
-import { Column, Row, Separator } from '../../../ui/layout';
-import { Text } from '../../../ui/text';
+import { Column, Separator } from '../../../ui/layout';
 import { SPACING } from '../../../ui/theme';
-import { ValueText } from '../../../ui/value-text';
 
 interface BalanceTotalsProps {
   summaries: readonly DailySummary[];
@@ -22,7 +21,7 @@ export function BalanceTotals({ summaries, isCumulative }: BalanceTotalsProps): 
   const report = buildReport(summaries);
   if (report === null || report.balance.isTodayOnly) return null;
   const { balance, balanceGoalDayCount, loggedDayCount } = report;
-  const figures = [
+  const statistics = [
     {
       label: t(isCumulative ? 'trends.balance.dailyAverage' : 'trends.balance.total'),
       value: formatSignedNumber(isCumulative ? balance.average : balance.total),
@@ -36,22 +35,13 @@ export function BalanceTotals({ summaries, isCumulative }: BalanceTotalsProps): 
     {
       label: t('trends.balance.goalMet'),
       value: formatNumber(balanceGoalDayCount),
-      unit: t('trends.balance.goalMetUnit', { count: loggedDayCount }),
+      unit: t('reports.ofDays', { count: loggedDayCount }),
     },
   ];
   return (
     <Column gap="md" style={styles.totals}>
       <Separator />
-      <Row canWrap gap="sm" justify="space-between">
-        {figures.map(({ label, value, unit }) => (
-          <Column key={label} accessible>
-            <Text variant="caption" color="textSecondary">
-              {label}
-            </Text>
-            <ValueText variant="body" value={value} unit={unit} />
-          </Column>
-        ))}
-      </Row>
+      <StatisticsRow statistics={statistics} />
     </Column>
   );
 }

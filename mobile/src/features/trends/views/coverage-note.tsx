@@ -1,32 +1,21 @@
-import { minBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Caption } from '../../../components/analysis/card-texts';
+import { useCoverageText } from '../../../components/analysis/use-coverage-text';
 import type { DailySummary } from '../../../domain/daily-summary';
 import { calculateNutrientCoverage } from '../../../domain/nutrient-coverage';
 import type { Nutrient } from '../../../domain/nutrition';
-import { useFormatters } from '../../../hooks/use-formatters';
 
 interface CoverageNoteProps {
   summaries: readonly DailySummary[];
+  /** Must not be empty. */
   nutrients: readonly Nutrient[];
 }
 
-/** States how many meals the chart rests on, if some meals lack one of `nutrients`. */
+/** States the lowest coverage among `nutrients`, unless every meal states all of them. */
 export function CoverageNote({ summaries, nutrients }: CoverageNoteProps): ReactElement | null {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-  const coverage = minBy(
-    nutrients.map((nutrient) => calculateNutrientCoverage(summaries, nutrient)),
-    ({ coveredMealCount }) => coveredMealCount,
-  );
-  if (!coverage || coverage.coveredMealCount === coverage.mealCount) return null;
-  return (
-    <Caption>
-      {t('trends.coverage', {
-        covered: formatNumber(coverage.coveredMealCount),
-        total: formatNumber(coverage.mealCount),
-      })}
-    </Caption>
-  );
+  const lowestCoverage = nutrients
+    .map((nutrient) => calculateNutrientCoverage(summaries, nutrient))
+    .reduce((lowest, coverage) => (coverage.coveredMealCount < lowest.coveredMealCount ? coverage : lowest));
+  const coverageText = useCoverageText(lowestCoverage);
+  return coverageText === null ? null : <Caption>{coverageText}</Caption>;
 }

@@ -12,7 +12,7 @@ import { useLocalQuery } from '../../../hooks/use-local-query';
 import { useNow } from '../../../hooks/use-now';
 import type { ChartPoint, LegendItem, TooltipContent } from '../../../ui/charts/chart-types';
 import { LineChart, type LineMarker } from '../../../ui/charts/line-chart';
-import { Headline } from './headline';
+import { MetricHeadline } from './metric-headline';
 import { convertMinuteToX, useClockAxis } from './use-clock-axis';
 import type { DayViewProps } from './view-props';
 
@@ -68,7 +68,7 @@ export function DayBalanceView({ summary, value }: DayViewProps): ReactElement {
 
   return (
     <>
-      <Headline metric="balance" value={value} context={isToday ? t('trends.todaySoFar') : terms} />
+      <MetricHeadline metric="balance" value={value} context={isToday ? t('trends.todaySoFar') : terms} />
       <LineChart
         summary={t('trends.chart.summary', { title, period: t('trends.chart.throughDay'), content: terms })}
         xAxis={xAxis}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GOAL_SELECTORS } from '../../../domain/chart-series';
 import { useFormatters } from '../../../hooks/use-formatters';
-import { Headline } from './headline';
+import { MetricHeadline } from './metric-headline';
 import type { DayViewProps } from './view-props';
 
 /** One day's amount and the percentage of its goal. */
@@ -15,6 +15,6 @@ export function DayHeadline({ metric, summary, value }: DayViewProps): ReactElem
   // Rounding down keeps "100%" for a goal that has been reached.
   const context = hasProgress
     ? t('trends.goalFraction', { percent: formatNumber(Math.floor((100 * value) / goal)) })
-    : '';
-  return <Headline metric={metric} value={value} context={context} />;
+    : undefined;
+  return <MetricHeadline metric={metric} value={value} context={context} />;
 }

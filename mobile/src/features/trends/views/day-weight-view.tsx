@@ -7,7 +7,7 @@ import { getEntryMinuteOfDay } from '../../../domain/entry-time';
 import { getSingleDayRange } from '../../../domain/local-date';
 import { useFormatters } from '../../../hooks/use-formatters';
 import { useLocalQuery } from '../../../hooks/use-local-query';
-import { Headline } from './headline';
+import { MetricHeadline } from './metric-headline';
 import { convertMinuteToX, useClockAxis } from './use-clock-axis';
 import type { DayViewProps } from './view-props';
 
@@ -28,7 +28,7 @@ export function DayWeightView({ summary: { localDate, goals }, value }: DayViewP
   });
   return (
     <>
-      <Headline metric="weight" value={value} context={context} />
+      <MetricHeadline metric="weight" value={value} context={context} />
       <WeightReadingsChart
         periodLabel={t('trends.chart.throughDay')}
         xAxis={xAxis}

@@ -1,10 +1,12 @@
 import { meanBy } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../../../components/analysis/card-texts';
 import type { BarBreakdown } from '../../../components/charts/metric-bar-chart';
 import { METRIC_STYLES } from '../../../components/icon-styles';
 import type { DailySummary } from '../../../domain/daily-summary';
 import { listCountedDays, METRIC_SELECTORS } from '../../../domain/metrics';
+import { buildReport } from '../../../domain/report';
 import { useFormatters } from '../../../hooks/use-formatters';
 import type { BarSegment } from '../../../ui/charts/bar-layout';
 import { BarsView } from './bars-view';
@@ -43,8 +45,27 @@ function useExpenditureBreakdown(summaries: readonly DailySummary[]): BarBreakdo
   };
 }
 
+/** The headline also averages days that are not logged. If there are any, this states the average of Reports. */
+function LoggedDaysNote({ data, statistics }: PeriodViewProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const loggedStatistics = buildReport(data.summaries)?.expenditure;
+  if (!loggedStatistics || loggedStatistics.isTodayOnly) return null;
+  const { average, dayCount } = loggedStatistics;
+  if (dayCount === statistics.dayCount) return null;
+  return (
+    <Caption>{t('trends.loggedDayExpenditure', { kcal: formatNumber(average), count: dayCount })}</Caption>
+  );
+}
+
 export function ExpenditureView(props: PeriodViewProps): ReactElement {
-  return <BarsView {...props} breakdown={useExpenditureBreakdown(props.data.summaries)} />;
+  const breakdown = useExpenditureBreakdown(props.data.summaries);
+  return (
+    <>
+      <BarsView {...props} breakdown={breakdown} />
+      <LoggedDaysNote {...props} />
+    </>
+  );
 }
 
 export function DayExpenditureView(props: DayViewProps): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { usePeriodAxis } from '../../../components/charts/use-period-axis';
 import { useSlotTotals } from '../../../components/charts/use-slot-totals';
 import { hasCompletedDay } from '../../../domain/chart-series';
-import { calculateStatistics, METRIC_SELECTORS } from '../../../domain/metrics';
+import { calculateAverage, calculateStatistics, METRIC_SELECTORS } from '../../../domain/metrics';
 import { calculateEnergyPercents } from '../../../domain/nutrient-coverage';
 import { MACRONUTRIENTS, type Macronutrient } from '../../../domain/nutrition';
 import { useFormatters } from '../../../hooks/use-formatters';
@@ -53,9 +53,7 @@ export function MacronutrientView(props: PeriodViewProps): ReactElement | null {
   const bars = buckets.map((bucket) => ({
     title: formatBucket(bucket),
     details: [
-      ...formatGrams(
-        (nutrient) => calculateStatistics(bucket.summaries, METRIC_SELECTORS[nutrient])?.average ?? null,
-      ),
+      ...formatGrams((nutrient) => calculateAverage(bucket.summaries, nutrient)),
       ...overlay.describeBucket(bucket),
     ],
     percents: calculateEnergyPercents(bucket.summaries),

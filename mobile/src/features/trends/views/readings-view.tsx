@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMetricFormat } from '../../../components/charts/use-metric-format';
 import { useSeriesChart } from '../../../components/charts/use-series-chart';
+import { useWeightChangeFormatter } from '../../../components/charts/use-weight-change-formatter';
 import { METRIC_STYLES } from '../../../components/icon-styles';
 import { BUCKET_SIZES } from '../../../domain/chart-buckets';
 import { METRIC_SELECTORS } from '../../../domain/metrics';
@@ -10,14 +11,15 @@ import { useFormatters } from '../../../hooks/use-formatters';
 import { useRelativeDates } from '../../../hooks/use-relative-dates';
 import type { LegendItem, TooltipContent } from '../../../ui/charts/chart-types';
 import { LineChart, markReadings } from '../../../ui/charts/line-chart';
-import { Headline } from './headline';
+import { MetricHeadline } from './metric-headline';
 import { useMetricOverlay } from './use-chart-overlay';
 import type { PeriodViewProps } from './view-props';
 
-/** The period's latest reading, with the change in weight or the average body fat. */
+/** The period's latest daily value, with the change in weight or the average body fat. */
 function ReadingsHeadline({ metric, data, statistics }: PeriodViewProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatWeightChange, weightUnit } = useFormatters();
+  const { formatDate } = useFormatters();
+  const formatChange = useWeightChangeFormatter();
   const { formatRelativeDate } = useRelativeDates();
   const { formatValue } = useMetricFormat(metric);
   const selectValue = METRIC_SELECTORS[metric];
@@ -29,13 +31,13 @@ function ReadingsHeadline({ metric, data, statistics }: PeriodViewProps): ReactE
     const changeKg = metric === 'weight' ? calculateWeightChangeKg(days) : null;
     if (changeKg === null) return t('trends.readings.average', { value: formatValue(statistics.average) });
     return t('trends.readings.change', {
-      change: `${formatWeightChange(changeKg)} ${weightUnit}`,
+      change: formatChange(changeKg),
       date: formatDate(firstDate, 'monthDay'),
     });
   }
 
   return (
-    <Headline
+    <MetricHeadline
       metric={metric}
       value={days.map(selectValue).at(-1) ?? statistics.average}
       context={describeReadings()}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Caption } from '../../components/analysis/card-texts';
 import { Column, Row } from '../../ui/layout';
 import { ValueText, type ValuePart } from '../../ui/value-text';
+import { Caption } from './card-texts';
 
 export interface Statistic extends ValuePart {
   label: string;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { LocalDate } from '../../domain/local-date';
-import { useToday } from '../../hooks/use-now';
+import type { LocalDate } from '../domain/local-date';
+import { useToday } from './use-now';
 
 export function useOpenTimeline(): (localDate: LocalDate) => void {
   const navigation = useNavigation();
