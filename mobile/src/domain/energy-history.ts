@@ -16,8 +16,8 @@ export interface EnergyHistory {
 }
 
 export const HISTORY_DAY_COUNT = 90;
+export const DISPLAYED_AVERAGE_DAY_COUNT = 28;
 
-const RECENT_DAY_COUNT = 28;
 const MIN_HEALTH_DAY_COUNT = 7;
 
 /** Today's intake is left out, because the day is not over. */
@@ -26,7 +26,7 @@ function buildEnergyRecord({ isLogged, isToday, intakeKcal, weightKg }: DailySum
 }
 
 function calculateDisplayedExpenditure(summaries: readonly DailySummary[]): DisplayedExpenditure {
-  const recentDays = listCompletedDays(summaries).slice(-RECENT_DAY_COUNT);
+  const recentDays = listCompletedDays(summaries).slice(-DISPLAYED_AVERAGE_DAY_COUNT);
   const healthDays = recentDays.filter(({ healthActiveKcal }) => healthActiveKcal !== null);
   const source = healthDays.length >= MIN_HEALTH_DAY_COUNT ? 'health' : 'profile';
   return {

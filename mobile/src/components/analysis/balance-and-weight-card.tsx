@@ -6,6 +6,7 @@ import {
   getBalanceAndWeightRange,
   type WeightAgreement,
 } from '../../domain/balance-and-weight';
+import type { LocalDate } from '../../domain/local-date';
 import type { Period } from '../../domain/period';
 import { useDailySummaries } from '../../hooks/use-daily-summaries';
 import { useFormatters } from '../../hooks/use-formatters';
@@ -20,9 +21,15 @@ import { WeeklyBalanceTable } from './weekly-balance-table';
 
 export const BALANCE_AND_WEIGHT_STYLE: IconStyle = { icon: ArrowLeftRight, color: 'weight' };
 
-function AgreementText({ agreement }: { agreement: WeightAgreement }): ReactElement {
+function AgreementText({
+  agreement,
+  startDate,
+}: {
+  agreement: WeightAgreement;
+  startDate: LocalDate;
+}): ReactElement {
   const { t } = useTranslation();
-  const { formatSignedNumber } = useFormatters();
+  const { formatDate, formatSignedNumber } = useFormatters();
   const formatChange = useWeightChangeFormatter();
   const { verdict } = agreement;
   return (
@@ -30,6 +37,7 @@ function AgreementText({ agreement }: { agreement: WeightAgreement }): ReactElem
       <Text variant="title">{t(`analysis.balanceAndWeight.verdicts.${verdict}`)}</Text>
       <Explanation>
         {t('analysis.balanceAndWeight.explanation', {
+          date: formatDate(startDate, 'monthDay'),
           kcal: formatSignedNumber(agreement.averageBalanceKcal),
           expected: formatChange(agreement.expectedKgPerWeek),
           measured: formatChange(agreement.measuredKgPerWeek),
@@ -52,7 +60,7 @@ export function BalanceAndWeightCard({ period }: { period: Period }): ReactEleme
       iconStyle={BALANCE_AND_WEIGHT_STYLE}
       period={period}
     >
-      {agreement && <AgreementText agreement={agreement} />}
+      {agreement && weeks[0] && <AgreementText agreement={agreement} startDate={weeks[0].startDate} />}
       {weeks.length === 0 ? (
         <Explanation>{t('analysis.balanceAndWeight.empty')}</Explanation>
       ) : (

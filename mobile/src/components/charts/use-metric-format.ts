@@ -29,7 +29,7 @@ const METRIC_SCALES = {
 
 export function useMetricFormat(metric: ChartMetric): MetricFormat {
   const { t } = useTranslation();
-  const { formatNumber, formatSignedNumber, weightUnit } = useFormatters();
+  const { formatNumber, formatSignedNumber, language, weightUnit } = useFormatters();
   const { unit, fractionDigits, minSpan } = METRIC_SCALES[metric];
   const axisFactors: Partial<Record<ChartMetric, number>> = {
     weight: convertFromKg(1, weightUnit),
@@ -57,7 +57,8 @@ export function useMetricFormat(metric: ChartMetric): MetricFormat {
   }
 
   function formatValue(value: number): string {
-    const separator = unit === 'percent' ? '' : ' ';
+    const isKanjiUnit = language === 'ja' && (unit === 'hours' || unit === 'steps');
+    const separator = unit === 'percent' || isKanjiUnit ? '' : ' ';
     return formatParts(value)
       .flatMap((part) => [part.value, part.unit])
       .join(separator);

@@ -7,16 +7,15 @@ import { Explanation } from '../../components/analysis/card-texts';
 import { KcalText } from '../../components/kcal-text';
 import { useIsSharedImage } from '../../components/sharing/shared-image-context';
 import type { DailySummary } from '../../domain/daily-summary';
-import type { Period } from '../../domain/period';
-import { calculateGoalDifferenceKcal } from '../../domain/report';
+import { calculateGoalDifferenceKcal, type Report } from '../../domain/report';
 import { useFormatters } from '../../hooks/use-formatters';
 import { useOpenTimeline } from '../../hooks/use-open-timeline';
 import { Card, CardHeader } from '../../ui/card';
 import type { IconStyle } from '../../ui/icon';
-import { EqualColumns } from '../../ui/layout';
+import { Column, EqualColumns } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import type { ReportProps } from './report-props';
 
 type Rank = 'best' | 'worst';
 
@@ -25,32 +24,25 @@ const RANK_STYLES: Record<Rank, IconStyle> = {
   worst: { icon: MoveVertical, color: 'intake' },
 };
 
-function RankedDayCard({
-  rank,
-  day,
-  period,
-}: {
-  rank: Rank;
-  day: DailySummary;
-  period: Period;
-}): ReactElement {
+function RankedDayCard({ rank, day }: { rank: Rank; day: DailySummary }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
   const openTimeline = useOpenTimeline();
   const isSharedImage = useIsSharedImage();
   const differenceKcal = calculateGoalDifferenceKcal(day);
   const direction = differenceKcal > 0 ? 'above' : 'below';
-  const weekday = t('reports.ranking.weekday', { name: formatDate(day.localDate, 'shortWeekday') });
   const card = (
     <Card style={styles.card}>
       <CardHeader title={t(`reports.ranking.${rank}`)} iconStyle={RANK_STYLES[rank]} />
       <KcalText kcal={day.balanceKcal} isSigned variant="value" />
-      <Explanation>
-        {t(`reports.ranking.${rank === 'best' ? 'closest' : direction}`, {
-          date: period.size === 'week' ? weekday : formatDate(day.localDate, 'monthDay'),
-          kcal: formatNumber(Math.abs(differenceKcal)),
-        })}
-      </Explanation>
+      <Column>
+        <Text variant="label">{formatDate(day.localDate, 'shortWeekdayMonthDay')}</Text>
+        <Explanation>
+          {t(`reports.ranking.${rank === 'best' ? 'closest' : direction}`, {
+            kcal: formatNumber(Math.abs(differenceKcal)),
+          })}
+        </Explanation>
+      </Column>
     </Card>
   );
   if (isSharedImage) return card;
@@ -65,17 +57,14 @@ function RankedDayCard({
   );
 }
 
-export function RankedDays({
-  data: { period },
-  report: { bestDay, worstDay },
-}: ReportProps): ReactElement | null {
+export function RankedDays({ report: { bestDay, worstDay } }: { report: Report }): ReactElement | null {
   if (bestDay === null) return null;
-  const bestCard = <RankedDayCard rank="best" day={bestDay} period={period} />;
+  const bestCard = <RankedDayCard rank="best" day={bestDay} />;
   if (worstDay === null) return bestCard;
   return (
     <EqualColumns>
       {bestCard}
-      <RankedDayCard rank="worst" day={worstDay} period={period} />
+      <RankedDayCard rank="worst" day={worstDay} />
     </EqualColumns>
   );
 }

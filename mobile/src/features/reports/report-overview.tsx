@@ -10,12 +10,10 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { Card } from '../../ui/card';
 import { Separator } from '../../ui/layout';
 import { OpeningSentence } from './opening-sentence';
-import { RankedDays } from './ranked-days';
 import type { ReportProps } from './report-props';
 
 const PLOT_HEIGHT = 104;
 
-/** The top of a report, which is also its shared image. */
 export function ReportOverview({ data, report }: ReportProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatWeight, formatWeightChange, weightUnit } = useFormatters();
@@ -39,27 +37,24 @@ export function ReportOverview({ data, report }: ReportProps): ReactElement {
   }
 
   return (
-    <>
-      <Card>
-        <OpeningSentence report={report} isDaily={singleDay !== undefined} />
-        {singleDay ? (
-          <MealSlotChart summary={singleDay} metric="intake" />
-        ) : (
-          <BalanceChart data={data} plotHeight={PLOT_HEIGHT} />
-        )}
-        <Separator />
-        <StatisticsRow
-          statistics={[
-            buildEnergyStatistic('intake'),
-            buildEnergyStatistic('expenditure'),
-            buildWeightStatistic(),
-          ]}
-        />
-        {isAverage && report.loggedDayCount < report.completedDayCount && (
-          <Caption>{t('reports.averageBasis', { count: report.loggedDayCount })}</Caption>
-        )}
-      </Card>
-      {!singleDay && <RankedDays data={data} report={report} />}
-    </>
+    <Card>
+      <OpeningSentence report={report} isDaily={singleDay !== undefined} />
+      {singleDay ? (
+        <MealSlotChart summary={singleDay} metric="intake" />
+      ) : (
+        <BalanceChart data={data} plotHeight={PLOT_HEIGHT} />
+      )}
+      <Separator />
+      <StatisticsRow
+        statistics={[
+          buildEnergyStatistic('intake'),
+          buildEnergyStatistic('expenditure'),
+          buildWeightStatistic(),
+        ]}
+      />
+      {isAverage && report.loggedDayCount < report.completedDayCount && (
+        <Caption>{t('reports.averageBasis', { count: report.loggedDayCount })}</Caption>
+      )}
+    </Card>
   );
 }

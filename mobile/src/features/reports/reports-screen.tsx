@@ -13,6 +13,7 @@ import { IconButton } from '../../ui/icon-button';
 import { SPACING } from '../../ui/theme';
 import { BodyCard, hasBodyData } from './body-card';
 import { EmptyReport } from './empty-report';
+import { RankedDays } from './ranked-days';
 import { ReportDetails } from './report-details';
 import { ReportOverview } from './report-overview';
 
@@ -49,6 +50,7 @@ export function ReportsScreen(): ReactElement {
       {report && isShareSheetOpen && (
         <ShareImageSheet period={period} onClose={() => setIsShareSheetOpen(false)}>
           <ReportOverview data={data} report={report} />
+          {period.size !== 'day' && <RankedDays report={report} />}
         </ShareImageSheet>
       )}
     </PeriodScreen>

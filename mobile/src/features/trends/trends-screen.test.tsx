@@ -108,7 +108,7 @@ describe('Burned', () => {
     });
 
     expect(
-      await screen.findByText('Balance and Reports use the 2 logged days: 2,100 kcal a day.'),
+      await screen.findByText('On the 2 logged days, as in Reports: 2,100 kcal a day.'),
     ).toBeOnTheScreen();
   });
 });

@@ -19,7 +19,7 @@ export const analysis = {
   expenditure: {
     margin: '± {{kcal}} kcal a day',
     interval: 'Likely range (80%)',
-    sources: { health: 'Health data', profile: 'From your profile' },
+    sources: { health: 'Health data ({{days}} days) {{kcal}}', profile: 'From your profile {{kcal}}' },
     differences: {
       health: {
         lower: 'About {{kcal}} kcal lower than your health data says.',
@@ -86,7 +86,7 @@ export const analysis = {
       lower: 'Your weight is running lower than your balance suggests.',
     },
     explanation:
-      '{{kcal}} kcal a day works out to {{expected}} a week. Your weight trend is {{measured}} a week.',
+      'From the week of {{date}}, you averaged {{kcal}}\u00A0kcal a day, which works out to {{expected}} a week. Your weight trend is {{measured}} a week.',
     causes: {
       higher: 'Unlogged food, an overstated burn or water weight can cause this.',
       lower: 'Overstated portions, unrecorded activity or water weight can cause this.',

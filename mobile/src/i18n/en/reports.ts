@@ -29,10 +29,9 @@ export const reports = {
   ranking: {
     best: 'Best day',
     worst: 'Furthest off',
-    weekday: '{{name}}',
-    closest: '{{date}}: closest to goal',
-    above: '{{date}}: {{kcal}} above goal',
-    below: '{{date}}: {{kcal}} below goal',
+    closest: 'Closest to goal',
+    above: '{{kcal}} above goal',
+    below: '{{kcal}} below goal',
     hint: 'Opens this day in Timeline',
   },
   meals: { title: 'Meals', separator: ' · ', none: 'Nothing logged' },

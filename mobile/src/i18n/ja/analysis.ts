@@ -21,7 +21,7 @@ export const analysis: typeof english = {
   expenditure: {
     margin: '± {{kcal}} kcal / 日',
     interval: '推定の範囲（80%）',
-    sources: { health: 'ヘルスケアデータ', profile: 'プロフィールからの推定' },
+    sources: { health: 'ヘルスケア（{{days}}日平均）{{kcal}}', profile: 'プロフィールからの推定 {{kcal}}' },
     differences: {
       health: {
         lower: 'ヘルスケアデータの値より約{{kcal}} kcal低めです。',
@@ -70,7 +70,7 @@ export const analysis: typeof english = {
     loggedDaysOnly: 'カロリーは、食事を記録した日だけで計算しています。',
     chartSummary: '1日の収支のグラフ。比較対象：{{baseline}}。',
     notStarted: '初日の記録がそろう明日から比較できます。',
-    empty: 'まだ比較できません。両方の期間に食事の記録が必要です。',
+    empty: '比較には、両方の期間の食事記録が必要です。',
   },
   weekday: {
     unit: 'kcal / 日（いつもとの差）',
@@ -83,18 +83,18 @@ export const analysis: typeof english = {
     loggedDays_one: '{{count}}日分',
     loggedDays_other: '{{count}}日分',
     verdicts: {
-      matching: '体重はおおむね収支どおりに動いています。',
-      higher: '体重は収支からの計算より高めに推移しています。',
-      lower: '体重は収支からの計算より低めに推移しています。',
+      matching: '体重の変化は、ほぼ収支どおりです。',
+      higher: '体重は、収支からの計算より高めです。',
+      lower: '体重は、収支からの計算より低めです。',
     },
     explanation:
-      '1日あたり{{kcal}} kcalの収支は、週に{{expected}}に相当します。実際の体重の傾向は週に{{measured}}です。',
+      '{{date}}の週からの収支は1日平均{{kcal}}\u00A0kcalで、週に{{expected}}に相当します。実際の体重の傾向は週に{{measured}}です。',
     causes: {
       higher: '食事の記録もれ、消費カロリーの過大評価、体内の水分などが考えられます。',
       lower: '食事量の見積もりすぎ、記録されていない活動、体内の水分などが考えられます。',
     },
     footnote: '収支は記録した日の合計、体重は週平均の前週との差です。',
-    empty: '食事と体重を記録すると、週ごとに並べて確認できます。',
+    empty: '食事と体重を記録すると、週ごとに比べられます。',
   },
   reference: {
     pace: '体重の変化ペース',
@@ -106,7 +106,7 @@ export const analysis: typeof english = {
     saltLimit: '1日 {{grams}} g未満',
     verdicts: { below: '少なめ', within: '範囲内', above: '多め', fast: '速め' },
     noVerdict: '栄養素の記録が摂取カロリーの{{percent}}%に満たない項目は判定しません。',
-    empty: '栄養素つきで食事を記録すると、基準値と比べられます。',
+    empty: '食事の栄養素を記録すると、基準値と比べられます。',
     source: '出典：厚生労働省「日本人の食事摂取基準」の成人の目標量。体重の変化ペースは一般的な目安です。',
   },
 };

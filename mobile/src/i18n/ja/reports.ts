@@ -8,8 +8,8 @@ export const reports: typeof english = {
   goalMet: '目標 {{value}}・達成',
   opening: {
     completed: {
-      deficit: '消費が摂取を<amount>{{kcal}}\u00A0kcal</amount>上回りました{{ending}}',
-      surplus: '摂取が消費を<amount>{{kcal}}\u00A0kcal</amount>上回りました{{ending}}',
+      deficit: '消費カロリーが摂取カロリーを<amount>{{kcal}}\u00A0kcal</amount>上回りました{{ending}}',
+      surplus: '摂取カロリーが消費カロリーを<amount>{{kcal}}\u00A0kcal</amount>上回りました{{ending}}',
       even: '摂取と消費がちょうど同じでした{{ending}}',
     },
     today: {
@@ -20,8 +20,8 @@ export const reports: typeof english = {
     endings: {
       plain: '。',
       goalMet: '。目標達成です。',
-      goalDays_one: '。記録した{{count}}日のうち{{met}}日で目標を達成しました。',
-      goalDays_other: '。記録した{{count}}日のうち{{met}}日で目標を達成しました。',
+      goalDays_one: '。記録した{{count}}日のうち{{met}}日で目標達成です。',
+      goalDays_other: '。記録した{{count}}日のうち{{met}}日で目標達成です。',
     },
   },
   averages: { intake: '摂取（1日平均）', expenditure: '消費（1日平均）' },
@@ -31,10 +31,9 @@ export const reports: typeof english = {
   ranking: {
     best: 'ベストな日',
     worst: '差が最大の日',
-    weekday: '{{name}}曜',
-    closest: '{{date}}・目標に最も近い',
-    above: '{{date}}・目標より+{{kcal}}',
-    below: '{{date}}・目標より−{{kcal}}',
+    closest: '目標に最も近い日',
+    above: '目標との差 +{{kcal}}',
+    below: '目標との差 −{{kcal}}',
     hint: 'この日をタイムラインで開きます',
   },
   meals: { title: '食事', separator: '、', none: '記録なし' },

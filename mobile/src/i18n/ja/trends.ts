@@ -13,10 +13,8 @@ export const trends: typeof english = {
   goalDays_other: '{{count}}日中{{met}}日達成',
   loggedDays_one: '{{count}}日中{{logged}}日記録',
   loggedDays_other: '{{count}}日中{{logged}}日記録',
-  loggedDayExpenditure_one:
-    '収支とレポートは、食事を記録した{{count}}日分（{{kcal}}\u00A0kcal）で計算します。',
-  loggedDayExpenditure_other:
-    '収支とレポートは、食事を記録した{{count}}日分（平均{{kcal}}\u00A0kcal）で計算します。',
+  loggedDayExpenditure_one: '食事を記録した{{count}}日は{{kcal}}\u00A0kcal（レポートの値）',
+  loggedDayExpenditure_other: '食事を記録した{{count}}日の平均は{{kcal}}\u00A0kcal（レポートの値）',
   goalFraction: '目標の{{percent}}%',
   healthDenial: 'ヘルスケア連携：{{status}}',
   add: { meal: '食事を記録する', exercise: '運動を記録する', weight: '測定値を記録する' },
@@ -48,7 +46,7 @@ export const trends: typeof english = {
     terms: '摂取 {{intake}} − 消費 {{expenditure}}',
     total: '合計',
     dailyAverage: '1日平均',
-    weightEquivalent: '体重換算',
+    weightEquivalent: '計算上の体重増減',
     goalMet: '目標達成',
     runningTotal: '累計',
     showRunningTotal: '累計を表示',
@@ -98,7 +96,7 @@ export const trends: typeof english = {
   },
   editCards: {
     title: 'カードを編集',
-    hint: 'ドラッグで並べ替えられます。非表示にしても記録は残ります。',
+    hint: 'ドラッグで並べ替え。非表示でも記録は残ります。',
     reorder: '{{title}}を並べ替え',
     moveUp: '上へ移動',
     moveDown: '下へ移動',

@@ -2,7 +2,11 @@ import Flame from 'lucide-react-native/icons/flame';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Explanation, Headline } from '../../../components/analysis/card-texts';
-import { HISTORY_DAY_COUNT, type DisplayedExpenditure } from '../../../domain/energy-history';
+import {
+  DISPLAYED_AVERAGE_DAY_COUNT,
+  HISTORY_DAY_COUNT,
+  type DisplayedExpenditure,
+} from '../../../domain/energy-history';
 import { cleanRecords, type EnergyRecord } from '../../../domain/energy-records';
 import {
   countUsableRecords,
@@ -68,7 +72,10 @@ function EstimateComparison({ estimate, displayedExpenditure }: EstimateComparis
         items={[
           { label: t('analysis.expenditure.interval'), color: 'expenditure', mark: 'lightDot' },
           {
-            label: `${t(`analysis.expenditure.sources.${source}`)} ${formatNumber(displayedKcal)}`,
+            label: t(`analysis.expenditure.sources.${source}`, {
+              days: DISPLAYED_AVERAGE_DAY_COUNT,
+              kcal: formatNumber(displayedKcal),
+            }),
             color: 'text',
           },
         ]}

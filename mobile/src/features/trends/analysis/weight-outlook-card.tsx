@@ -3,7 +3,6 @@ import Telescope from 'lucide-react-native/icons/telescope';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Explanation, Headline } from '../../../components/analysis/card-texts';
-import { useMetricFormat } from '../../../components/charts/use-metric-format';
 import { listGoalHistory } from '../../../database/goals';
 import { fitEnergyModel, type EnergyModel } from '../../../domain/expenditure-estimate';
 import { findGoalsForDate } from '../../../domain/goals';
@@ -30,11 +29,10 @@ const WEEKS_AFTER_TARGET = 2;
 function WeightOutlook({ model }: { model: EnergyModel }): ReactElement {
   const { t } = useTranslation();
   const { formatWeight, weightUnit } = useFormatters();
-  const { formatValue } = useMetricFormat('weight');
   const today = useToday();
   const goals = findGoalsForDate(useLocalQuery(['goalHistory'], listGoalHistory), today);
   const forecast = forecastTarget(model, goals);
-  const weight = formatValue(goals.targetWeightKg);
+  const weight = `${formatWeight(goals.targetWeightKg)}\u00A0${weightUnit}`;
 
   if (forecast.status === 'approaching') {
     const weekCount = clamp(
