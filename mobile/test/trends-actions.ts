@@ -5,8 +5,8 @@ import { pressButton } from './user-actions';
 /** The tab navigator sets state 32 ms after a switch, which must happen inside `act`. */
 const TAB_TRANSITION_MS = 50;
 
-export async function openTrends() {
-  await pressButton('Trends');
+export async function openTab(name: 'Trends' | 'Reports') {
+  await pressButton(name);
   await act(() => delay(TAB_TRANSITION_MS));
 }
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../render-app';
-import { openTrends } from '../trends-actions';
+import { openTab } from '../trends-actions';
 import { performAccessibilityAction, pressButton } from '../user-actions';
 
 function listCardTitles() {
@@ -11,7 +11,7 @@ function listCardTitles() {
 
 it('keeps Water hidden and Weight at the top after a relaunch', async () => {
   const { relaunchApp } = await renderApp();
-  await openTrends();
+  await openTab('Trends');
   await waitFor(() => expect(listCardTitles()).toEqual(['Balance', 'Weight', 'Sleep', 'Water']));
 
   await pressButton('Edit cards');
@@ -20,7 +20,7 @@ it('keeps Water hidden and Weight at the top after a relaunch', async () => {
   await performAccessibilityAction('Reorder Weight', 'moveToTop');
   await pressButton('Done');
   await relaunchApp();
-  await openTrends();
+  await openTab('Trends');
 
   await waitFor(() => expect(listCardTitles()).toEqual(['Weight', 'Balance', 'Sleep']));
 });

@@ -16,6 +16,7 @@ import { Column, EqualColumns } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 
 type Rank = 'best' | 'worst';
 
@@ -29,11 +30,12 @@ function RankedDayCard({ rank, day }: { rank: Rank; day: DailySummary }): ReactE
   const { formatDate, formatNumber } = useFormatters();
   const openTimeline = useOpenTimeline();
   const isSharedImage = useIsSharedImage();
+  const iconStyle = useIsNarrowScreen() ? undefined : RANK_STYLES[rank];
   const differenceKcal = calculateGoalDifferenceKcal(day);
   const direction = differenceKcal > 0 ? 'above' : 'below';
   const card = (
     <Card style={styles.card}>
-      <CardHeader title={t(`reports.ranking.${rank}`)} iconStyle={RANK_STYLES[rank]} />
+      <CardHeader title={t(`reports.ranking.${rank}`)} iconStyle={iconStyle} />
       <KcalText kcal={day.balanceKcal} isSigned variant="value" />
       <Column>
         <Text variant="label">{formatDate(day.localDate, 'shortWeekdayMonthDay')}</Text>

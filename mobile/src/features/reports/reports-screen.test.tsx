@@ -4,6 +4,7 @@ import { setUpExcludedDay } from '../../../dev/scenarios/trends-set-ups';
 import { buildMealEntry, buildWeightEntry } from '../../../dev/seeds/builders';
 import { buildSteadyHistory } from '../../../dev/seeds/steady-history';
 import { renderApp } from '../../../test/render-app';
+import { openTab } from '../../../test/trends-actions';
 import { pressButton, selectOption } from '../../../test/user-actions';
 
 /** Expenditure is 2,130 kcal a day, so the balances are −310, +240 and −430, followed by today. */
@@ -18,7 +19,7 @@ const THIS_WEEK = {
 
 async function openReports(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options);
-  await pressButton('Reports');
+  await openTab('Reports');
   return app;
 }
 

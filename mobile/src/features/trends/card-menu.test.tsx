@@ -3,7 +3,7 @@ import { PLUS_ENTITLEMENT, setUpAccount } from '../../../dev/scenarios/account-s
 import { combineSetUps, createVisibleCardsSetUp } from '../../../dev/scenarios/analysis-set-ups';
 import { buildMealEntry } from '../../../dev/seeds/builders';
 import { renderApp } from '../../../test/render-app';
-import { inspectChart, openTrends } from '../../../test/trends-actions';
+import { inspectChart, openTab } from '../../../test/trends-actions';
 import { fillField, pressButton, selectOption } from '../../../test/user-actions';
 import { listCardConfigs } from '../../database/card-configs';
 import type { CardConfig } from '../../domain/card-configs';
@@ -23,7 +23,7 @@ async function openIntakeCard(config: Partial<CardConfig> = {}) {
       setUpAccount(context, { entitlement }),
     ),
   });
-  await openTrends();
+  await openTab('Trends');
   return app;
 }
 

@@ -4,7 +4,7 @@ import { setUpHiddenCards } from '../../../dev/scenarios/trends-set-ups';
 import { buildGoals, buildHealthDay, buildMealEntry, buildWeightEntry } from '../../../dev/seeds/builders';
 import type { SeedRecords } from '../../../dev/seeds/seed-records';
 import { renderApp } from '../../../test/render-app';
-import { inspectChart, openTrends } from '../../../test/trends-actions';
+import { inspectChart, openTab } from '../../../test/trends-actions';
 import { pressButton, selectOption } from '../../../test/user-actions';
 import type { CardId } from '../../domain/card-configs';
 import { convertToKg } from '../../domain/units';
@@ -25,7 +25,7 @@ const WEEK_RECORDS = {
 
 async function openCard(cardId: CardId, records: SeedRecords = {}) {
   await renderApp({ records, setUp: createVisibleCardsSetUp([cardId]) });
-  await openTrends();
+  await openTab('Trends');
 }
 
 describe('periods', () => {
@@ -193,7 +193,7 @@ describe('states', () => {
 
   it('leads to Edit cards when all cards are hidden', async () => {
     await renderApp({ setUp: setUpHiddenCards });
-    await openTrends();
+    await openTab('Trends');
 
     await pressButton('Choose cards');
 

@@ -46,7 +46,7 @@ export const analysis: typeof english = {
     atTarget: 'ごろに {{weight}}',
     atCurrentPace: '今のペースなら',
     window: '予測の範囲：{{first}}〜{{last}}',
-    openWindow: '早ければ{{first}}ですが、大きく遅れることもあります。',
+    openWindow: '早くて{{first}}。大きく遅れることもあります。',
     inWeeks: '{{unit}}（{{weeks}}週間後）',
     statuses: {
       reached: '日々の変動をならした体重が、目標の{{weight}}に達しています。',

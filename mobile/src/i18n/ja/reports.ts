@@ -20,8 +20,8 @@ export const reports: typeof english = {
     endings: {
       plain: '。',
       goalMet: '。目標達成です。',
-      goalDays_one: '。記録した{{count}}日のうち{{met}}日で目標達成です。',
-      goalDays_other: '。記録した{{count}}日のうち{{met}}日で目標達成です。',
+      goalDays_one: '。記録した{{count}}\u2060日のうち{{met}}\u2060日で目標達成です。',
+      goalDays_other: '。記録した{{count}}\u2060日のうち{{met}}\u2060日で目標達成です。',
     },
   },
   averages: { intake: '摂取（1日平均）', expenditure: '消費（1日平均）' },

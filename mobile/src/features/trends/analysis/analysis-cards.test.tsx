@@ -5,18 +5,18 @@ import { buildMealEntry } from '../../../../dev/seeds/builders';
 import type { SeedRecords } from '../../../../dev/seeds/seed-records';
 import { buildSteadyHistory } from '../../../../dev/seeds/steady-history';
 import { renderApp } from '../../../../test/render-app';
-import { openTrends } from '../../../../test/trends-actions';
+import { openTab } from '../../../../test/trends-actions';
 import { pressButton, selectOption } from '../../../../test/user-actions';
 import { CARD_IDS, isPlusCard, type PlusCardId } from '../../../domain/card-configs';
 
 async function openPlusCard(cardId: PlusCardId, records: SeedRecords, now?: Date) {
   await renderApp({ records, now, setUp: combineSetUps(createVisibleCardsSetUp([cardId]), setUpPlus) });
-  await openTrends();
+  await openTab('Trends');
 }
 
 it.each(CARD_IDS.filter(isPlusCard))('opens the Paywall when a free user taps %s', async (cardId) => {
   await renderApp({ setUp: createVisibleCardsSetUp([cardId]) });
-  await openTrends();
+  await openTab('Trends');
 
   await pressButton(/Plus$/);
 

@@ -21,7 +21,7 @@ export const WEEKDAY_COMPARISON_STYLE: IconStyle = { icon: CalendarSync, color: 
 
 export function WeekdayComparisonCard({ period: selectedPeriod }: { period: Period }): ReactElement {
   const { t } = useTranslation();
-  const { formatSignedNumber } = useFormatters();
+  const { formatDateRange, formatSignedNumber } = useFormatters();
   const { formatPeriod } = usePeriodLabels();
   const period = getComparablePeriod(selectedPeriod, useToday());
   const comparisons = compareWithSameWeekdays(useDailySummaries(extendByBaseline(period)), period);
@@ -30,6 +30,10 @@ export function WeekdayComparisonCard({ period: selectedPeriod }: { period: Peri
   const dayDifferenceKcal =
     selectedPeriod.size === 'day' ? calculateAverageDifferenceKcal(selectedComparisons) : null;
   const differenceKcal = dayDifferenceKcal ?? calculateAverageDifferenceKcal(comparisons);
+  const comparedRange = {
+    startDate: period.startDate,
+    endDate: comparisons.at(-1)?.localDate ?? period.endDate,
+  };
   return (
     <ShareableCard
       title={t('analysis.titles.weekdayComparison')}
@@ -45,7 +49,9 @@ export function WeekdayComparisonCard({ period: selectedPeriod }: { period: Peri
           <Headline
             value={formatSignedNumber(differenceKcal)}
             unit={t('analysis.weekday.unit')}
-            context={formatPeriod(dayDifferenceKcal === null ? period : selectedPeriod)}
+            context={
+              dayDifferenceKcal === null ? formatDateRange(comparedRange) : formatPeriod(selectedPeriod)
+            }
           />
           <BaselineChart
             period={period}
