@@ -84,7 +84,7 @@ export function ExportSection(): ReactElement {
               iconStyle={iconStyle}
               title={t(`importExport.kinds.${kind}`)}
               subtitle={count === 0 ? t('importExport.export.empty') : countText}
-              value={count > 0 && <ShareIndicator isBusy={isPending && variables === kind} />}
+              control={count > 0 && <ShareIndicator isBusy={isPending && variables === kind} />}
               disabled={count === 0 || isPending}
               onPress={() => mutate(kind)}
             />

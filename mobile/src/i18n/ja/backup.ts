@@ -83,7 +83,7 @@ export const backup: typeof english = {
     validating: '記録を確認しています…',
     createdAt: 'バックアップの作成日時',
     inBackup: 'バックアップの内容',
-    toBeReplaced: '置き換えられるこの端末の記録',
+    toBeReplaced: 'この端末の記録（復元すると消えます）',
     submit: '復元する',
     restoring: '復元しています…',
     confirmTitle: 'すべてのデータを置き換えますか？',

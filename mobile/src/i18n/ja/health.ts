@@ -2,7 +2,7 @@ import type { health as english } from '../en/health';
 
 export const health: typeof english = {
   stores: { healthKit: 'ヘルスケア', healthConnect: 'ヘルスコネクト' },
-  deniedOrEmpty: '未許可、またはデータなし',
+  deniedOrEmpty: '未許可かデータなし',
   notAvailable: '利用できません',
   connect: '連携する',
   requestFailed: '{{store}}を開けませんでした。もう一度お試しください。',
@@ -19,7 +19,7 @@ export const health: typeof english = {
   readOnlyNote: '{{store}}のデータは読み取るだけで、追加や変更は行いません。',
   onboarding: {
     title: '消費を自動で記録',
-    subtitle: '{{store}}から消費カロリーを取り込みます。',
+    subtitle: '{{store}}のデータを取り込みます。',
     energy: { title: '消費カロリー', message: '活動時と安静時のエネルギー' },
     body: { title: '体重と体脂肪率', message: '体重計やほかのアプリの記録' },
     skip: 'あとで',
@@ -79,7 +79,7 @@ export const health: typeof english = {
     note: '記録、収支、トレンド、レポートはそのまま使えます。連携が必要なのは歩数・睡眠・水分だけです。',
   },
   permissions: {
-    requestMissing: '未許可のデータを許可',
+    requestMissing: '残りのデータも連携する',
     open: '{{store}}で許可を管理',
     paths: {
       healthKit: 'プロフィール › アプリ › カロリー収支',

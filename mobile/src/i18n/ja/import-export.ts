@@ -48,12 +48,12 @@ export const importExport: typeof english = {
       noRows: { title: '記録がありません', message: '見出しの下にデータがありません。' },
       unbalancedQuotes: {
         title: '引用符が正しく閉じられていません',
-        message: '{{rowNumber}}行目の「"」を確認して、もう一度選択してください。',
+        message: '{{rowNumber}}行目の「"」を確認してください。',
       },
     },
     weightUnitQuestion: {
       title: '体重の単位はどちらですか？',
-      message: 'ファイルの体重（例：{{sample}}）に単位がありません。',
+      message: '「{{sample}}」などの値に単位がありません。',
     },
     dateOrderQuestion: {
       title: '「{{sample}}」はどの日付ですか？',
@@ -68,7 +68,7 @@ export const importExport: typeof english = {
     duplicates_one: '登録済みの{{formattedCount}}件は追加しません。',
     duplicates_other: '登録済みの{{formattedCount}}件は追加しません。',
     nothingNewTitle: '新しく取り込む記録はありません',
-    allSkipped: 'すべての行をスキップしました。理由は以下のとおりです。',
+    allSkipped: '以下の理由で、すべての行をスキップします。',
     skippedTitle_one: 'スキップする行（{{formattedCount}}行）',
     skippedTitle_other: 'スキップする行（{{formattedCount}}行）',
     rowNumber: '{{rowNumber}}行目',

@@ -2,7 +2,7 @@ import type { reminders as english } from '../en/reminders';
 
 export const reminders: typeof english = {
   title: '食事のリマインダー',
-  subtitle: '食事の{{minutes}}分前に、残りのカロリーをお知らせ',
+  subtitle: '{{minutes}}分前に残りのカロリーを通知',
   preview: '届く通知の例',
   note: '記録済みの食事は通知しません。',
   exactAlarmNote:
