@@ -51,6 +51,17 @@ describe('resting energy', () => {
     ).toBe(300);
   });
 
+  it('estimates the rest of today from the time of the last sync', async () => {
+    const syncedAt = new Date(`${TODAY}T06:00`).getTime();
+
+    const summary = await summarizeRecords(
+      { healthDays: [buildHealthDay({ restingKcal: 380, syncedAt })] },
+      TODAY,
+    );
+
+    expect(summary.resting).toMatchObject({ kcal: 380, remainingKcal: 1141 });
+  });
+
   it('uses the basal rate today if yesterday had health active energy', async () => {
     const summary = await summarizeRecords(
       { healthDays: [buildHealthDay({ localDate, activeKcal: 300 })] },

@@ -1,6 +1,6 @@
 import type { Goals } from './goals';
 import { getHealthActiveKcal, type HealthDay } from './health-day';
-import { MINUTES_PER_DAY, type LocalDate } from './local-date';
+import { getMinuteOfDay, MINUTES_PER_DAY, type LocalDate } from './local-date';
 import type { Nutrient } from './nutrition';
 import type { Profile } from './profile';
 import { calculateBasalKcal, resolveRestingEnergy, type RestingEnergy } from './resting-energy';
@@ -93,6 +93,10 @@ export function summarizeDay(records: DailyRecords): DailySummary {
     healthRestingKcal: health?.restingKcal ?? null,
     hasHealthActiveEnergy: healthActiveKcal !== null || expectsActiveEnergy,
     elapsedFraction: isToday ? currentMinuteOfDay / MINUTES_PER_DAY : 1,
+    syncedFraction:
+      isToday && health
+        ? Math.min(currentMinuteOfDay, getMinuteOfDay(new Date(health.syncedAt))) / MINUTES_PER_DAY
+        : undefined,
   });
   const countedExerciseKcal = healthActiveKcal === null ? exercise.kcal : exercise.untrackedKcal;
   const activeKcal = (healthActiveKcal ?? 0) + countedExerciseKcal;

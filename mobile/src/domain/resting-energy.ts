@@ -7,7 +7,7 @@ type RestingSource = 'health' | 'basalEstimate' | 'dailyLifeEstimate';
 export interface RestingEnergy {
   kcal: number;
   source: RestingSource;
-  /** The estimate for the hours that have not passed. 0 on a completed day. */
+  /** The estimate for the hours of today that `kcal` does not cover. 0 on a completed day. */
   remainingKcal: number;
 }
 
@@ -17,6 +17,8 @@ interface RestingEnergyInput {
   hasHealthActiveEnergy: boolean;
   /** The part of the day that has passed, in [0, 1]. */
   elapsedFraction: number;
+  /** The part of the day that `healthRestingKcal` covers. The default is `elapsedFraction`. */
+  syncedFraction?: number;
 }
 
 export const DAILY_LIFE_FACTOR = 1.4;
@@ -35,13 +37,19 @@ export function calculateBasalKcal(profile: Profile, weightKg: number, localDate
 }
 
 export function resolveRestingEnergy(input: RestingEnergyInput): RestingEnergy {
-  const { basalKcal, healthRestingKcal, hasHealthActiveEnergy, elapsedFraction } = input;
+  const {
+    basalKcal,
+    healthRestingKcal,
+    hasHealthActiveEnergy,
+    elapsedFraction,
+    syncedFraction = elapsedFraction,
+  } = input;
   const minimumKcal = elapsedFraction === 1 ? basalKcal * MIN_PLAUSIBLE_BASAL_FRACTION : 1;
   if (healthRestingKcal !== null && healthRestingKcal >= minimumKcal) {
     return {
       kcal: healthRestingKcal,
       source: 'health',
-      remainingKcal: Math.round(basalKcal * (1 - elapsedFraction)),
+      remainingKcal: Math.round(basalKcal * (1 - syncedFraction)),
     };
   }
   const fullDayKcal = hasHealthActiveEnergy ? basalKcal : basalKcal * DAILY_LIFE_FACTOR;
