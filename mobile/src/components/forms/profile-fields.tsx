@@ -1,3 +1,5 @@
+import Mars from 'lucide-react-native/icons/mars';
+import Venus from 'lucide-react-native/icons/venus';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +10,9 @@ import { roundTo } from '../../domain/rounding';
 import { convertFromCm, convertToCm, type HeightUnit } from '../../domain/units';
 import { useSettings } from '../../hooks/use-settings';
 import { FieldError } from '../../ui/field-error';
-import { Column } from '../../ui/layout';
-import { SegmentedControl } from '../../ui/segmented-control';
+import type { IconStyle } from '../../ui/icon';
+import { Column, Row } from '../../ui/layout';
+import { OptionTile } from '../../ui/option-tile';
 import { formatFieldNumber, readNumber, readOptionalNumber } from './field-text';
 import { FormRow } from './form-row';
 import { useFieldSpecs } from './use-field-specs';
@@ -21,6 +24,11 @@ export interface ProfileFormValues {
   heightFeet: string;
   heightInches: string;
 }
+
+const SEX_STYLES: Record<Sex, IconStyle> = {
+  female: { icon: Venus, color: 'sleep' },
+  male: { icon: Mars, color: 'water' },
+};
 
 export function buildProfileFormValues(profile?: Profile): ProfileFormValues {
   if (!profile) return { sex: null, birthYear: '', heightCm: '', heightFeet: '', heightInches: '' };
@@ -59,7 +67,6 @@ export function ProfileFields(): ReactElement {
     field: { value, onChange },
     fieldState: { error },
   } = useController<ProfileFormValues, 'sex'>({ name: 'sex', rules: { required: t('fields.sexError') } });
-  const sexOptions = SEXES.map((sex) => ({ value: sex, label: t(`fields.sexes.${sex}`) }));
   const heightFields =
     heightUnit === 'cm'
       ? { heightCm: getNumberSpec('heightCm') }
@@ -67,7 +74,17 @@ export function ProfileFields(): ReactElement {
 
   return (
     <Column gap="sm">
-      <SegmentedControl label={t('fields.sex')} options={sexOptions} value={value} onChange={onChange} />
+      <Row role="radiogroup" aria-label={t('fields.sex')} gap="sm" align="stretch">
+        {SEXES.map((sex) => (
+          <OptionTile
+            key={sex}
+            label={t(`fields.sexes.${sex}`)}
+            iconStyle={SEX_STYLES[sex]}
+            isSelected={sex === value}
+            onPress={() => onChange(sex)}
+          />
+        ))}
+      </Row>
       {error?.message !== undefined && <FieldError message={error.message} />}
       <FormRow<ProfileFormValues> fields={{ birthYear: getNumberSpec('birthYear'), ...heightFields }} />
     </Column>

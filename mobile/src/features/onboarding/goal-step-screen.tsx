@@ -1,62 +1,24 @@
 import Target from 'lucide-react-native/icons/target';
 import { useEffect, type ReactElement } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatFieldWeight } from '../../components/forms/field-text';
 import { FormRow } from '../../components/forms/form-row';
 import { FormStepper } from '../../components/forms/form-stepper';
 import { useFieldSpecs } from '../../components/forms/use-field-specs';
-import { KcalText } from '../../components/kcal-text';
 import { LowIntakeCaution } from '../../components/low-intake-caution';
 import { INTAKE_STEP_KCAL } from '../../domain/goal-suggestion';
 import { LIMITS } from '../../domain/limits';
-import { convertFromKg, KCAL_PER_KG } from '../../domain/units';
 import { useFormatters } from '../../hooks/use-formatters';
 import { Button } from '../../ui/button';
-import { Column } from '../../ui/layout';
 import { Footnote } from '../../ui/list';
-import { OptionCard } from '../../ui/option-card';
 import { StateCard } from '../../ui/state-card';
 import { Text } from '../../ui/text';
 import type { OnboardingValues } from './onboarding-form';
 import { OnboardingStep } from './onboarding-step';
+import { PaceOptions } from './pace-options';
 import { useGoalPlan, useStoredWeightKg, type GoalPlan } from './use-goal-plan';
 import { useOnboardingStep } from './use-onboarding-step';
-
-function PaceOptions({ plan: { paceOptions, restriction } }: { plan: GoalPlan }): ReactElement {
-  const { t } = useTranslation();
-  const { formatNumber, weightUnit } = useFormatters();
-  const { value: selectedPace, onChange } = useController<OnboardingValues, 'pace'>({ name: 'pace' }).field;
-
-  if (paceOptions.length === 0) {
-    const message = t(
-      restriction ? `onboarding.goal.restrictions.${restriction}` : 'onboarding.goal.maintainHint',
-    );
-    return (
-      <StateCard icon={Target} color="expenditure" title={t('onboarding.goal.maintain')} message={message} />
-    );
-  }
-  return (
-    <Column role="radiogroup" gap="sm">
-      {paceOptions.map(({ pace, balanceKcal }) => {
-        const weeklyChange = convertFromKg((Math.abs(balanceKcal) * 7) / KCAL_PER_KG, weightUnit);
-        return (
-          <OptionCard
-            key={pace}
-            title={t(`onboarding.goal.paces.${pace}`)}
-            subtitle={t('onboarding.goal.weeklyChange', {
-              amount: formatNumber(weeklyChange, 2),
-              unit: weightUnit,
-            })}
-            value={<KcalText kcal={balanceKcal} isSigned />}
-            isSelected={pace === selectedPace}
-            onPress={() => onChange(pace)}
-          />
-        );
-      })}
-    </Column>
-  );
-}
 
 function IntakeGoalField({ plan }: { plan: GoalPlan }): ReactElement {
   const { t } = useTranslation();

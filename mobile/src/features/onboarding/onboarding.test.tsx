@@ -8,7 +8,7 @@ import {
   openGoalStep,
 } from '../../../test/onboarding-actions';
 import { renderApp } from '../../../test/render-app';
-import { fillField, pressButton, setSwitch } from '../../../test/user-actions';
+import { fillField, pressButton, selectOption, setSwitch } from '../../../test/user-actions';
 import { listGoalHistory } from '../../database/goals';
 import { listHealthDays } from '../../database/health-days';
 import { getSingleDayRange, listDates } from '../../domain/local-date';
@@ -40,6 +40,23 @@ it('logs the current weight', async () => {
   await finishFromGoalStep();
 
   expect(screen.getByText('72.4 kg')).toBeOnTheScreen();
+});
+
+it('shows no pace as selected beside a typed goal', async () => {
+  await enterWeights('70', '66');
+
+  await fillField('Daily intake goal', '1550');
+
+  expect(screen.queryByRole('radio', { checked: true })).not.toBeOnTheScreen();
+});
+
+it('restores the suggestion when the same pace is selected again', async () => {
+  await enterWeights('70', '66');
+  await fillField('Daily intake goal', '1550');
+
+  await selectOption(/^Steady/);
+
+  expect(screen.getByLabelText('Daily intake goal')).toHaveDisplayValue('1,800');
 });
 
 it('cautions against a typed goal below the minimum', async () => {

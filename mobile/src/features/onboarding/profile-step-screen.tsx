@@ -3,12 +3,14 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatFieldWeight } from '../../components/forms/field-text';
 import { ProfileFields } from '../../components/forms/profile-fields';
+import { METRIC_STYLES } from '../../components/icon-styles';
 import { parseDecimalInput } from '../../domain/number-input';
 import { convertToKg, type WeightUnit } from '../../domain/units';
 import { useSettings, useUpdateSettings } from '../../hooks/use-settings';
 import { Button } from '../../ui/button';
 import { SectionHeader } from '../../ui/list';
 import { SegmentedControl } from '../../ui/segmented-control';
+import { StateCard } from '../../ui/state-card';
 import type { OnboardingValues } from './onboarding-form';
 import { OnboardingStep } from './onboarding-step';
 import { useOnboardingStep } from './use-onboarding-step';
@@ -49,6 +51,12 @@ export function ProfileStepScreen(): ReactElement {
         ]}
         value={weightUnit}
         onChange={changeUnits}
+      />
+      <SectionHeader title={t('onboarding.profile.reason.heading')} />
+      <StateCard
+        {...METRIC_STYLES.restingEnergy}
+        title={t('onboarding.profile.reason.title')}
+        message={t('onboarding.profile.reason.message')}
       />
     </OnboardingStep>
   );

@@ -2,7 +2,6 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { readWeightKg } from '../../components/forms/field-text';
 import { readProfile } from '../../components/forms/profile-fields';
 import { listHealthDays } from '../../database/health-days';
-import { findNearestWeight } from '../../database/weight-entries';
 import {
   calculateExpectedExpenditure,
   EXPENDITURE_HISTORY_DAY_COUNT,
@@ -17,9 +16,12 @@ import { addDays, getTrailingRange } from '../../domain/local-date';
 import type { Profile } from '../../domain/profile';
 import { calculateBasalKcal } from '../../domain/resting-energy';
 import { useLocalQuery } from '../../hooks/use-local-query';
+import { useNearestWeightKg } from '../../hooks/use-nearest-weight-kg';
 import { useToday } from '../../hooks/use-now';
 import { useSettings } from '../../hooks/use-settings';
 import type { OnboardingValues, Pace } from './onboarding-form';
+
+export type PaceOption = GoalSuggestion & { pace: Pace };
 
 export interface GoalPlan {
   profile: Profile;
@@ -28,7 +30,7 @@ export interface GoalPlan {
   expenditureKcal: number;
   restriction: DeficitRestriction | null;
   /** Empty when the plan is to maintain weight. */
-  paceOptions: (GoalSuggestion & { pace: Pace })[];
+  paceOptions: PaceOption[];
   suggestion: GoalSuggestion;
   /** True if the minimum intake changed the balance goal. */
   isAtMinimum: boolean;
@@ -39,11 +41,7 @@ const PACE_KCAL: Record<Pace, number> = { gentle: 150, steady: 300, brisk: 500 }
 
 /** Returns the latest weight that the health store has provided, if any. */
 export function useStoredWeightKg(): number | null {
-  const today = useToday();
-  return (
-    useLocalQuery(['nearestWeight', today], (database) => findNearestWeight(database, today))?.weightKg ??
-    null
-  );
+  return useNearestWeightKg(useToday());
 }
 
 /** Derives the suggested goals from the answers. Returns null until the target weight is valid. */

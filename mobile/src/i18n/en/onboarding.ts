@@ -11,7 +11,12 @@ export const onboarding = {
   },
   profile: {
     title: 'About you',
-    subtitle: 'Used only to estimate what you burn at rest.',
+    subtitle: 'A few details make the numbers yours.',
+    reason: {
+      heading: 'Why we ask',
+      title: 'You burn most calories at rest',
+      message: 'How many depends on your sex, age and size. Your daily goal starts from that.',
+    },
     units: 'Units',
     metric: 'kg, cm',
     imperial: 'lb, ft/in',

@@ -13,7 +13,12 @@ export const onboarding: typeof english = {
   },
   profile: {
     title: 'あなたについて',
-    subtitle: '安静時の消費カロリーの推定にのみ使います。',
+    subtitle: '3つの項目から、あなたの目安を計算します。',
+    reason: {
+      heading: 'おたずねする理由',
+      title: '消費の多くは基礎代謝です',
+      message: '基礎代謝は性別・年齢・体格で変わります。その推定値をもとに1日の目標をご提案します。',
+    },
     units: '単位',
     metric: 'kg・cm',
     imperial: 'lb・ft/in',
