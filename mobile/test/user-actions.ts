@@ -12,8 +12,9 @@ export async function fillField(label: string | RegExp, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export async function setSwitch(name: string | RegExp, isOn: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+/** Under the Android preset a role query does not find the native switch. */
+export async function setSwitch(label: string | RegExp, isOn: boolean) {
+  await fireEvent(await screen.findByLabelText(label), 'valueChange', isOn);
 }
 
 /** Gestures such as a swipe are triggered through their accessibility action. */

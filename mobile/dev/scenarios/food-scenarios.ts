@@ -44,6 +44,14 @@ export const FOOD_SCENARIOS: ScenariosByName = {
   'home-usual-meal': { setUp: setUpDinnerTime },
   'add-meal-repeats': { setUp: setUpDinnerTime, listSteps: (t) => [{ press: t('entry.addTitle') }] },
   'add-meal-pending': { setUp: setUpDinnerTime, listSteps: listPendingFoodSteps },
+  'add-meal-filled': {
+    setUp: setUpDinnerTime,
+    listSteps: (t, language) => [
+      { press: t('entry.addTitle') },
+      { press: getDemoFood('salmon', language).name },
+      { press: t('food.portion.multiplier', { multiplier: 1.5 }) },
+    ],
+  },
   'calories-only': {
     setUp: setUpDinnerTime,
     listSteps: (t) => [
@@ -95,6 +103,8 @@ export const FOOD_SCENARIOS: ScenariosByName = {
       { press: t('entry.addTitle') },
       { press: t('entry.logNow', { name: getDemoFood('misoSoup', language).name }) },
       { press: getDemoFood('salmon', language).name },
+      { press: t('food.portion.otherAmount') },
+      { waitFor: t('food.portion.addAnother') },
       { press: t('food.portion.multiplier', { multiplier: 1.5 }) },
     ],
   },

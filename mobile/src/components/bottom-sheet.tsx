@@ -4,10 +4,10 @@ import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '../ui/overlay';
-import { usePlatformControls } from '../ui/platform-controls';
 import { Text } from '../ui/text';
 import { ANIMATION_DURATION_MS, RADIUS, SPACING } from '../ui/theme';
 import { useColors } from '../ui/theme-context';
+import { useBackPress } from '../ui/use-back-press';
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
@@ -26,8 +26,7 @@ export function BottomSheet({
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { interceptBackPress } = usePlatformControls();
-  useEffect(() => interceptBackPress(onClose), [interceptBackPress, onClose]);
+  useBackPress(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
   const sheetStyle = {
@@ -58,6 +57,7 @@ export function BottomSheet({
         >
           <ScrollView
             alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: Math.max(SPACING.lg, insets.bottom) }]}
           >
             {variant === 'grouped' && (

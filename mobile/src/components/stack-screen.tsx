@@ -71,45 +71,32 @@ function ScreenHeader({
   );
 }
 
+function HeaderAndBody({ footer, isScrollable, children, ...headerProps }: ScreenProps): ReactElement {
+  return (
+    <>
+      <ScreenHeader {...headerProps} />
+      <ScreenBody footer={footer} isScrollable={isScrollable}>
+        {children}
+      </ScreenBody>
+    </>
+  );
+}
+
 /** A screen that is pushed onto the stack. */
-export function StackScreen({
-  title,
-  actions,
-  leadingButton,
-  onLeadingPress,
-  ...bodyProps
-}: ScreenProps): ReactElement {
+export function StackScreen(props: ScreenProps): ReactElement {
   return (
     <Column flex={1} style={{ paddingTop: useSafeAreaInsets().top }}>
-      <ScreenHeader
-        title={title}
-        actions={actions}
-        leadingButton={leadingButton}
-        onLeadingPress={onLeadingPress}
-      />
-      <ScreenBody {...bodyProps} />
+      <HeaderAndBody {...props} />
     </Column>
   );
 }
 
 /** A screen that is presented as a sheet. Any screen that can open above a sheet must be one too. */
-export function SheetScreen({
-  title,
-  actions,
-  leadingButton = 'close',
-  onLeadingPress,
-  ...bodyProps
-}: ScreenProps): ReactElement {
+export function SheetScreen(props: ScreenProps): ReactElement {
   const { SheetFrame } = usePlatformControls();
   return (
     <SheetFrame>
-      <ScreenHeader
-        title={title}
-        actions={actions}
-        leadingButton={leadingButton}
-        onLeadingPress={onLeadingPress}
-      />
-      <ScreenBody {...bodyProps} />
+      <HeaderAndBody {...props} leadingButton={props.leadingButton ?? 'close'} />
     </SheetFrame>
   );
 }

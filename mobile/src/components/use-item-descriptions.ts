@@ -4,6 +4,8 @@ import { MACRONUTRIENTS } from '../domain/nutrition';
 import { useFormatters } from '../hooks/use-formatters';
 
 interface ItemDescriptions {
+  /** Returns "Bowl, 150 g", or whichever of the two parts is not null. */
+  describeAmount: (label: string | null, amountG: number | null) => string;
   /** Returns "560 kcal · P 34 · F 16 · C 68". */
   describeFood: (food: Food) => string;
   /** Returns "165 kcal · 25 min". */
@@ -27,7 +29,14 @@ export function useItemDescriptions(): ItemDescriptions {
     });
   }
 
+  function describeAmount(label: string | null, amountG: number | null): string {
+    if (amountG === null) return label ?? '';
+    const amount = t('food.grams', { grams: formatNumber(amountG, Number.isInteger(amountG) ? 0 : 1) });
+    return label === null ? amount : t('food.nameWithAmount', { name: label, amount });
+  }
+
   return {
+    describeAmount,
     describeFood: (food) => joinWithKcal(food.kcal, listMacronutrientTexts(food)),
     describeExercise: ({ kcal, durationMinutes }) =>
       joinWithKcal(kcal, [`${durationMinutes} ${t('common.units.minutes')}`]),

@@ -45,6 +45,8 @@ export type Entry =
 
 export type EntryKind = Entry['kind'];
 
+export const ENTRY_KINDS: EntryKind[] = ['meal', 'exercise', 'weight'];
+
 export function pickFood({ name, amountG, kcal, proteinG, fatG, carbG, saltG }: Food): Food {
   return { name, amountG, kcal, proteinG, fatG, carbG, saltG };
 }

@@ -3,6 +3,7 @@ import type { Portion } from './food-catalog-format';
 import type { FoodDataSource } from './food-data-sources';
 import { LIMITS, MAX_NAME_LENGTH, type NumberLimit } from './limits';
 import { MACRONUTRIENTS, scaleNutrition, type Nutrition } from './nutrition';
+import { roundTo } from './rounding';
 
 /** Food composition tables and most labels give their values for this mass. */
 export const REFERENCE_AMOUNT_G = 100;
@@ -11,6 +12,10 @@ export const AMOUNT_LIMITS = {
   grams: { min: 0.1, max: 5000, fractionDigits: 1 },
   servings: { min: 0.1, max: 20, fractionDigits: 2 },
 } satisfies Record<string, NumberLimit>;
+
+export const PORTION_MULTIPLIERS = [0.5, 1, 1.5, 2];
+
+const MULTIPLIER_SUFFIX_PATTERN = / ×(\d+(?:\.\d+)?)$/;
 
 export type AmountUnit = keyof typeof AMOUNT_LIMITS;
 
@@ -54,12 +59,26 @@ function shortenName(name: string): string {
   const characters = [...name];
   if (characters.length <= MAX_NAME_LENGTH) return name;
   const halfLength = MAX_NAME_LENGTH / 2;
-  return [...characters.slice(0, halfLength), '…', ...characters.slice(1 - halfLength)].join('');
+  const leadingWords = characters
+    .slice(0, halfLength)
+    .join('')
+    .replace(/,? \S*$/, '');
+  const trailingWords = characters
+    .slice(1 - halfLength)
+    .join('')
+    .replace(/^\S* /, ' ');
+  return `${leadingWords}…${trailingWords}`;
 }
 
+/** Combines `servingCount` with a multiplier that `name` already has: 2 of "Soup ×1.5" is "Soup ×3". */
 function appendMultiplier(name: string, servingCount: number): string {
-  const suffix = servingCount === 1 ? '' : ` ×${servingCount}`;
-  return [...name].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+  const [baseName = name, previousMultiplier = 1] = name.split(MULTIPLIER_SUFFIX_PATTERN);
+  const multiplier = roundTo(
+    servingCount * Number(previousMultiplier),
+    AMOUNT_LIMITS.servings.fractionDigits,
+  );
+  const suffix = multiplier === 1 ? '' : ` ×${multiplier}`;
+  return [...baseName].slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
 }
 
 /** Scales `food` to `amount` grams or servings. Without a mass, only the name can record the amount. */
@@ -72,6 +91,11 @@ export function scaleFood(food: SourcedFood, amount: number): SourcedFood {
         amountG: amount,
       }
     : { ...food, ...scaleNutrition(food, amount), name: appendMultiplier(food.name, amount) };
+}
+
+export function multiplyFood(food: SourcedFood, multiplier: number): SourcedFood {
+  const { fractionDigits } = AMOUNT_LIMITS[getAmountUnit(food)];
+  return scaleFood(food, roundTo((food.amountG || 1) * multiplier, fractionDigits));
 }
 
 /** Returns true if the meal form would accept these values. */

@@ -42,10 +42,12 @@ export function Overlay({ children }: PropsWithChildren): null {
   const id = useId();
   const setOverlays = use(OverlayContext);
   if (setOverlays === null) throw new Error('Overlay requires an OverlayHost ancestor');
-  useLayoutEffect(() => {
-    setOverlays((overlays) => ({ ...overlays, [id]: children }));
-    return () => setOverlays((overlays) => omit(overlays, [id]));
-  }, [id, children, setOverlays]);
+  useLayoutEffect(
+    () => setOverlays((overlays) => ({ ...overlays, [id]: children })),
+    [id, children, setOverlays],
+  );
+  // Removal is a separate effect, so that an update does not move this overlay above a later one.
+  useLayoutEffect(() => () => setOverlays((overlays) => omit(overlays, [id])), [id, setOverlays]);
   return null;
 }
 

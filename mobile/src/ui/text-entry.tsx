@@ -1,4 +1,4 @@
-import { use, useState, type ReactElement, type Ref } from 'react';
+import { use, useEffect, useEffectEvent, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, type TextInputInstance, type TextInputProps } from 'react-native';
 import { TextComponentsContext } from './text-components';
 import { FONT_FAMILY, MAX_FONT_SCALES, TYPOGRAPHY, type TextVariant } from './theme';
@@ -10,6 +10,8 @@ export interface TextEntryProps extends Omit<
 > {
   value: string;
   onChangeText: (text: string) => void;
+  /** Called when a new `value` has remounted the native input, which loses the focus without `onBlur`. */
+  onRemount?: () => void;
   variant?: TextVariant;
   ref?: Ref<TextInputInstance>;
 }
@@ -21,6 +23,7 @@ export interface TextEntryProps extends Omit<
 export function TextEntry({
   value,
   onChangeText,
+  onRemount,
   variant = 'body',
   autoFocus,
   style,
@@ -38,6 +41,11 @@ export function TextEntry({
     setTypedText(value);
     if (value !== typedText) setMount({ count: mount.count + 1, text: value });
   }
+
+  const notifyRemount = useEffectEvent(() => onRemount?.());
+  useEffect(() => {
+    if (mount.count > 0) notifyRemount();
+  }, [mount.count]);
 
   function handleChangeText(text: string): void {
     setTypedText(text);

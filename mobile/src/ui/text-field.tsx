@@ -28,7 +28,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [labelHeight, setLabelHeight] = useState(14);
   const isNumeric = entryProps.inputMode === 'decimal' || entryProps.inputMode === 'numeric';
-  const weight = isNumeric ? 'semibold' : 'regular';
+  const weight = isNumeric && entryProps.value !== '' ? 'semibold' : 'regular';
   const validBorderColor = isFocused ? colors.primary : colors.surface;
 
   return (
@@ -65,6 +65,7 @@ export function TextField({
           setIsFocused(true);
           onFocus?.(event);
         }}
+        onRemount={() => setIsFocused(false)}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

@@ -5,6 +5,9 @@ import { Chip } from '../../ui/chip';
 import type { DateTimeFieldProps } from '../../ui/platform-controls';
 import { ColorSchemeContext, useColors } from '../../ui/theme-context';
 
+/** The app writes 24-hour times, and the iOS picker takes its hour cycle from the locale. */
+const TIME_LOCALES = { en: 'en_GB', ja: 'ja_JP' };
+
 /** iOS has an inline picker. Android has only a dialog, which a chip opens. */
 export function NativeDateTimeField({
   mode,
@@ -40,7 +43,7 @@ export function NativeDateTimeField({
     <DateTimePicker
       {...pickerProps}
       display="compact"
-      locale={language}
+      locale={mode === 'time' ? TIME_LOCALES[language] : language}
       themeVariant={colorScheme}
       accentColor={colors.primary}
       accessibilityLabel={label}

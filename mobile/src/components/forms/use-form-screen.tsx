@@ -13,7 +13,7 @@ interface FormScreen {
   discardSheet: ReactElement | null;
 }
 
-/** `saveValues` resolves to false if the write failed, which keeps the form open. */
+/** `saveValues` resolves to false to keep the form open, as after a failed write. */
 export function useFormScreen<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   saveValues: (values: Values) => Promise<boolean>,

@@ -1,12 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
-import { buildMealEntry, buildWeightEntry } from '../../../dev/seeds/builders';
+import { Keyboard } from 'react-native';
+import { buildExerciseEntry, buildMealEntry } from '../../../dev/seeds/builders';
 import { addMeal, openEntrySegment, typeMeal } from '../../../test/entry-actions';
 import { renderApp } from '../../../test/render-app';
 import { fillField, pressButton, selectOption } from '../../../test/user-actions';
 import { mealEntries, savedMeals, weightEntries } from '../../database/schema';
 
 const YESTERDAYS_TOAST = { meals: [buildMealEntry({ localDate: '2027-01-13', name: 'Toast', kcal: 180 })] };
+
+afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ['Meal', 'Name', 'a'.repeat(61), 'Enter a name of 1 to 60 characters'],
@@ -90,12 +93,38 @@ it('ignores invalid text in the segments that are not shown', async () => {
   expect(database.select().from(weightEntries).all()).toMatchObject([{ weightKg: 68.4 }]);
 });
 
-it('starts the weight at the last value', async () => {
-  await renderApp({ records: { weights: [buildWeightEntry({ localDate: '2027-01-10', weightKg: 68.6 })] } });
+it('returns to a typed meal after a weight is saved', async () => {
+  await renderApp();
+  await typeMeal('Toast', '180');
+  await selectOption('Weight');
+  await fillField('Weight', '68.4');
 
-  await openEntrySegment('Weight');
+  await pressButton('Save');
 
-  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('68.6');
+  expect(await screen.findByLabelText('Calories')).toHaveDisplayValue('180');
+});
+
+it('closes once the input of every segment is saved', async () => {
+  await renderApp();
+  await typeMeal('Toast', '180');
+  await selectOption('Weight');
+  await fillField('Weight', '68.4');
+  await pressButton('Save');
+  await screen.findByLabelText('Calories');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: /Eaten 180,/ })).toBeOnTheScreen();
+});
+
+it('dismisses the keyboard when the time sheet opens', async () => {
+  await renderApp();
+  await typeMeal('Toast', '180');
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Today, 15:20');
+
+  expect(dismissSpy).toHaveBeenCalled();
 });
 
 it('reopens 151 lb as 151.0', async () => {
@@ -115,9 +144,18 @@ it('fills the form from a suggestion', async () => {
   await pressButton('Add entry');
 
   await pressButton(/^Toast/);
-  await pressButton('Edit values');
 
   expect(screen.getByLabelText('Calories')).toHaveDisplayValue('180');
+});
+
+it('clears the fields that an exercise suggestion filled', async () => {
+  await renderApp({ records: { exercises: [buildExerciseEntry({ name: 'Running' })] } });
+  await openEntrySegment('Exercise');
+  await pressButton(/^Running/);
+
+  await pressButton('Clear and choose another');
+
+  expect(screen.getByLabelText('Duration')).toHaveDisplayValue('');
 });
 
 it('logs a suggestion at once through its plus button', async () => {

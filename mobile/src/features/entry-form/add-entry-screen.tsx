@@ -1,26 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import type { EntryKind } from '../../domain/entries';
-import type { LocalDate } from '../../domain/local-date';
-import { getRepeatSource } from '../../domain/meal-repeats';
-import type { MealSlot } from '../../domain/meal-slots';
 import { pickSourcedFood, type SourcedFood } from '../../domain/portions';
 import { BarcodeStep } from './barcode/barcode-step';
 import { EntryFormStep } from './entry-form-step';
 import type { MealDraft, PendingFood } from './entry-form-values';
-import { clearMealFields, fillMealFields } from './fill-form';
+import { addPendingFood, fillMealFields } from './fill-form';
 import { PortionStep } from './portion/portion-step';
 import { useEntrySaving } from './use-entry-saving';
-import { useInitialValues } from './use-initial-values';
 import { useMealSteps } from './use-meal-steps';
+import { useNewEntryForm, type NewEntryOptions } from './use-new-entry-form';
 
-type AddEntryParams = {
+type AddEntryParams = NewEntryOptions & {
   kind?: EntryKind;
-  /** The default is today. */
-  localDate?: LocalDate;
-  /** The default follows the time. */
-  slot?: MealSlot;
   /** Fills the meal fields. A screen above this one returns its result here. */
   mealDraft?: MealDraft;
   /** Fills the meal's name only. */
@@ -31,11 +24,17 @@ export function AddEntryScreen({
   route: { params = {} },
 }: StaticScreenProps<AddEntryParams | undefined>): ReactElement {
   const [kind, setKind] = useState(params.kind ?? 'meal');
-  const initialValues = useInitialValues(params);
-  const form = useForm({ defaultValues: initialValues });
-  const saving = useEntrySaving(form, initialValues, kind);
+  const form = useNewEntryForm(params);
   const mealSteps = useMealSteps(form);
   const { step, setIsSearching, returnToForm } = mealSteps;
+
+  function showSegment(segmentKind: EntryKind): void {
+    setKind(segmentKind);
+    setIsSearching(false);
+    returnToForm();
+  }
+
+  const saving = useEntrySaving(form, kind, showSegment);
 
   const { reset, setValue } = form;
   useEffect(() => {
@@ -45,36 +44,28 @@ export function AddEntryScreen({
     if (params.mealDraft) fillMealFields({ reset }, params.mealDraft);
   }, [params.mealDraft, reset]);
 
-  function addPendingFood(food: PendingFood): void {
-    setValue('pendingFoods', [...form.getValues('pendingFoods'), food]);
-    clearMealFields(form);
+  function addFoodAndSearch(food: PendingFood): void {
+    addPendingFood(form, food);
     setIsSearching(true);
     returnToForm();
   }
 
   function editFoodValues(food: SourcedFood): void {
-    fillMealFields(form, { ...pickSourcedFood(food), source: getRepeatSource(food.source), aiComment: null });
-    setIsSearching(false);
-    returnToForm();
+    fillMealFields(form, { ...pickSourcedFood(food), aiComment: null });
+    showSegment('meal');
   }
 
   return (
     <FormProvider {...form}>
       {step.name === 'form' && (
-        <EntryFormStep
-          kind={kind}
-          isSlotLinked={params.slot === undefined && form.getValues('slot') === initialValues.slot}
-          saving={saving}
-          mealSteps={mealSteps}
-          onChangeKind={setKind}
-        />
+        <EntryFormStep kind={kind} saving={saving} mealSteps={mealSteps} onChangeKind={setKind} />
       )}
       {step.name === 'barcode' && <BarcodeStep onFound={mealSteps.openPortionEditor} onBack={returnToForm} />}
       {step.name === 'portion' && (
         <PortionStep
           portionedFood={step.portionedFood}
           onSave={(food) => saving.saveFoods([food])}
-          onAddAnother={addPendingFood}
+          onAddAnother={addFoodAndSearch}
           onEditValues={editFoodValues}
           onBack={returnToForm}
         />

@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormRow } from '../../components/forms/form-row';
 import { FormStepper } from '../../components/forms/form-stepper';
@@ -15,7 +15,8 @@ import { useSettings } from '../../hooks/use-settings';
 import { Button } from '../../ui/button';
 import { readNewEntry, type EntryFormValues } from './entry-form-values';
 import { TimeAndSlotChips } from './time-and-slot-chips';
-import { useInitialValues } from './use-initial-values';
+import { TypedMealSummary } from './typed-meal-summary';
+import { useNewEntryForm } from './use-new-entry-form';
 
 const STEP_KCAL = 50;
 
@@ -25,9 +26,7 @@ export function CaloriesOnlyScreen({ route }: StaticScreenProps<{ localDate?: Lo
   const { weightUnit } = useSettings();
   const { addEntries } = useEntryWrites();
   const { getNameSpec, getNumberSpec } = useFieldSpecs();
-  const form = useForm<EntryFormValues>({
-    defaultValues: { ...useInitialValues(route.params), foodName: t('food.caloriesOnly.name') },
-  });
+  const form = useNewEntryForm(route.params, t('food.caloriesOnly.name'));
   const { submitForm, discardSheet } = useFormScreen(form, (values) =>
     addEntries([readNewEntry(values, 'meal', device.generateId(), weightUnit)]),
   );
@@ -46,8 +45,9 @@ export function CaloriesOnlyScreen({ route }: StaticScreenProps<{ localDate?: Lo
           startValue={0}
           autoFocus
         />
-        <TimeAndSlotChips hasSlot isLinkedInitially />
+        <TimeAndSlotChips hasSlot />
         <FormRow<EntryFormValues> fields={{ foodName: getNameSpec() }} />
+        <TypedMealSummary />
         {discardSheet}
       </SheetScreen>
     </FormProvider>

@@ -17,6 +17,7 @@ import { Button, TextButton } from '../../ui/button';
 import { buildFormValues, readEditedEntry } from './entry-form-values';
 import { SaveAsItemButton } from './save-as-item-button';
 import { TimeAndSlotChips } from './time-and-slot-chips';
+import { TypedMealSummary } from './typed-meal-summary';
 import { UntrackedSwitch } from './untracked-switch';
 import { WeightFields } from './weight-fields';
 
@@ -42,8 +43,9 @@ export function EditEntryScreen({ route }: StaticScreenProps<{ entry: Entry }>):
           <Button label={t('common.save')} onPress={form.formState.isDirty ? submitForm : closeScreen} />
         }
       >
-        <TimeAndSlotChips hasSlot={entry.kind === 'meal'} isLinkedInitially={false} />
+        <TimeAndSlotChips hasSlot={entry.kind === 'meal'} />
         {entry.kind === 'meal' && <FoodFields />}
+        {entry.kind === 'meal' && <TypedMealSummary editedEntry={entry} />}
         {entry.kind === 'exercise' && <ExerciseFields />}
         {entry.kind === 'exercise' && <UntrackedSwitch />}
         {entry.kind === 'weight' && <WeightFields />}

@@ -1,53 +1,37 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SheetScreen } from '../../components/stack-screen';
-import type { Entry, EntryKind } from '../../domain/entries';
+import { ENTRY_KINDS, type Entry, type EntryKind } from '../../domain/entries';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { SegmentedControl } from '../../ui/segmented-control';
 import type { EntryFormValues } from './entry-form-values';
 import { ExerciseSegment } from './exercise-segment';
 import { MealSegment } from './meal-segment';
-import { RecentWeightCard } from './recent-weight-card';
 import { SaveAsItemButton } from './save-as-item-button';
 import { TimeAndSlotChips } from './time-and-slot-chips';
 import type { EntrySaving } from './use-entry-saving';
 import type { MealSteps } from './use-meal-steps';
-import { WeightFields } from './weight-fields';
-
-const ENTRY_KINDS: EntryKind[] = ['meal', 'exercise', 'weight'];
+import { WeightSegment } from './weight-segment';
 
 interface EntryFormStepProps {
   kind: EntryKind;
-  /** Whether the slot follows the time until the user chooses a slot. */
-  isSlotLinked: boolean;
   saving: EntrySaving;
   mealSteps: MealSteps;
   onChangeKind: (kind: EntryKind) => void;
 }
 
-export function EntryFormStep({
-  kind,
-  isSlotLinked,
-  saving,
-  mealSteps,
-  onChangeKind,
-}: EntryFormStepProps): ReactElement {
+export function EntryFormStep({ kind, saving, mealSteps, onChangeKind }: EntryFormStepProps): ReactElement {
   const { t } = useTranslation();
   const slot = useWatch<EntryFormValues, 'slot'>({ name: 'slot' });
   const hasName = useWatch({ compute: ({ foodName }: EntryFormValues) => foodName !== '' });
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const { isSearching, setIsSearching } = mealSteps;
+  const { isSearching, setIsSearching, stopSearch } = mealSteps;
   // A name without calories cannot be saved, so its results get the space above the keyboard.
   const isFooterHidden = isSearching && hasName && isKeyboardVisible;
-
-  function stopSearch(): void {
-    Keyboard.dismiss();
-    setIsSearching(false);
-  }
 
   function quickAddEntries(entries: Entry[]): void {
     stopSearch();
@@ -82,12 +66,11 @@ export function EntryFormStep({
           value={kind}
           onChange={onChangeKind}
         />
-        <TimeAndSlotChips hasSlot={kind === 'meal'} isLinkedInitially={isSlotLinked} />
+        <TimeAndSlotChips hasSlot={kind === 'meal'} />
       </Column>
       {kind === 'meal' && <MealSegment mealSteps={mealSteps} onQuickAdd={quickAddEntries} />}
       {kind === 'exercise' && <ExerciseSegment onQuickAdd={quickAddEntries} />}
-      {kind === 'weight' && <WeightFields />}
-      {kind === 'weight' && <RecentWeightCard />}
+      {kind === 'weight' && <WeightSegment />}
     </SheetScreen>
   );
 }

@@ -13,21 +13,34 @@ import { buildFoodFormValues, readFood, type FoodFormValues } from '../../compon
 import type { Entry, EntryKind, Exercise, ExerciseEntry, Food, MealEntry } from '../../domain/entries';
 import { pickEntryTime, type EntryTime } from '../../domain/entry-time';
 import { LIMITS } from '../../domain/limits';
+import { getRepeatSource } from '../../domain/meal-repeats';
 import type { MealSlot } from '../../domain/meal-slots';
 import type { SourcedFood } from '../../domain/portions';
 import type { WeightUnit } from '../../domain/units';
 
+/** A multiple of one of the user's own foods. */
+export interface DraftPortion {
+  food: SourcedFood;
+  multiplier: number;
+}
+
 /** A food that fills the form, and where it came from. */
-export type MealDraft = Food & Pick<MealEntry, 'source' | 'aiComment'>;
+export type MealDraft = Food & Pick<MealEntry, 'source' | 'aiComment'> & { portion?: DraftPortion };
 export type ExerciseDraft = Exercise & Pick<ExerciseEntry, 'source'>;
 
 /** A food of the meal that is being built, with the household portion that gave its amount. */
 export type PendingFood = SourcedFood & { portionLabel: string | null };
 
+/** The part of the entry's time that the user has selected. With `now`, the time follows the clock. */
+export type TimeSelection = 'now' | 'date' | 'dateAndTime';
+
 /** The fields of all three segments, so that switching between them keeps what was typed. */
 export interface EntryFormValues extends FoodFormValues, ExerciseFormValues {
   time: EntryTime;
+  timeSelection: TimeSelection;
   slot: MealSlot;
+  /** While false, `slot` follows `time`. */
+  isSlotSelected: boolean;
   mealDraft: MealDraft | null;
   /** Saved together with the rest of the form. */
   pendingFoods: PendingFood[];
@@ -44,7 +57,9 @@ export function buildEmptyFormValues(time: EntryTime, slot: MealSlot): EntryForm
     ...buildFoodFormValues(),
     ...buildExerciseFormValues(),
     time,
+    timeSelection: 'dateAndTime',
     slot,
+    isSlotSelected: true,
     mealDraft: null,
     pendingFoods: [],
     labelAmountG: '',
@@ -72,8 +87,20 @@ export function buildFormValues(entry: Entry, weightUnit: WeightUnit): EntryForm
 }
 
 /** A draft stops being the entry's source once the user types another name. */
-function keepIfNamed<Draft extends { name: string }>(draft: Draft | null, name: string): Draft | undefined {
+export function findActiveDraft<Draft extends { name: string }>(
+  draft: Draft | null,
+  name: string,
+): Draft | undefined {
   return draft?.name === name.trim() ? draft : undefined;
+}
+
+export function readTypedMeal(values: EntryFormValues): SourcedFood & Pick<MealEntry, 'aiComment'> {
+  const draft = findActiveDraft(values.mealDraft, values.foodName);
+  return {
+    ...readFood(values, draft),
+    source: getRepeatSource(draft?.source ?? 'manual'),
+    aiComment: draft?.aiComment ?? null,
+  };
 }
 
 export function readNewEntry(
@@ -84,20 +111,10 @@ export function readNewEntry(
 ): Entry {
   const { time, slot, isUntracked } = values;
   switch (kind) {
-    case 'meal': {
-      const draft = keepIfNamed(values.mealDraft, values.foodName);
-      return {
-        kind,
-        id,
-        ...time,
-        ...readFood(values, draft),
-        slot,
-        source: draft?.source ?? 'manual',
-        aiComment: draft?.aiComment ?? null,
-      };
-    }
+    case 'meal':
+      return { kind, id, ...time, ...readTypedMeal(values), slot };
     case 'exercise': {
-      const source = keepIfNamed(values.exerciseDraft, values.exerciseName)?.source ?? 'manual';
+      const source = findActiveDraft(values.exerciseDraft, values.exerciseName)?.source ?? 'manual';
       return { kind, id, ...time, ...readExercise(values), source, isUntracked };
     }
     case 'weight': {

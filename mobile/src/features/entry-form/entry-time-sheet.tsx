@@ -9,11 +9,12 @@ import { useServices } from '../../hooks/use-services';
 import { Button } from '../../ui/button';
 import { Chip, ChipRow } from '../../ui/chip';
 import { ListGroup } from '../../ui/list';
+import type { TimeSelection } from './entry-form-values';
 
 interface EntryTimeSheetProps {
   time: EntryTime;
   error: ReactNode;
-  onChange: (time: EntryTime) => void;
+  onChange: (time: EntryTime, selection: TimeSelection) => void;
   onClose: () => void;
 }
 
@@ -22,12 +23,13 @@ export function EntryTimeSheet({ time, error, onChange, onClose }: EntryTimeShee
   const { clock } = useServices();
   const today = useToday();
   const minuteOfDay = getEntryMinuteOfDay(time);
-  const changeDate = (localDate: LocalDate): void => onChange(moveEntryTime(time, localDate, minuteOfDay));
+  const changeDate = (localDate: LocalDate): void =>
+    onChange(moveEntryTime(time, localDate, minuteOfDay), 'date');
 
   return (
     <BottomSheet title={t('entry.when')} onClose={onClose}>
       <ChipRow>
-        <Chip label={t('entry.now')} onPress={() => onChange(buildEntryTime(clock.getNow()))} />
+        <Chip label={t('entry.now')} onPress={() => onChange(buildEntryTime(clock.getNow()), 'now')} />
         <Chip label={t('common.yesterday')} onPress={() => changeDate(addDays(today, -1))} />
       </ChipRow>
       <ListGroup>
@@ -35,7 +37,9 @@ export function EntryTimeSheet({ time, error, onChange, onClose }: EntryTimeShee
         <TimeRow
           title={t('entry.time')}
           minuteOfDay={minuteOfDay}
-          onChange={(newMinuteOfDay) => onChange(moveEntryTime(time, time.localDate, newMinuteOfDay))}
+          onChange={(newMinuteOfDay) =>
+            onChange(moveEntryTime(time, time.localDate, newMinuteOfDay), 'dateAndTime')
+          }
         />
       </ListGroup>
       {error}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { ExerciseFields } from '../../components/forms/exercise-fields';
 import { useItemDescriptions } from '../../components/use-item-descriptions';
 import { listExerciseSuggestions } from '../../database/suggestions';
@@ -8,9 +9,10 @@ import { filterSuggestions, type Suggestion } from '../../domain/suggestions';
 import { useLocalQuery } from '../../hooks/use-local-query';
 import { useToday } from '../../hooks/use-now';
 import { useServices } from '../../hooks/use-services';
-import type { EntryFormValues, ExerciseDraft } from './entry-form-values';
+import { TextButton } from '../../ui/button';
+import { findActiveDraft, type EntryFormValues, type ExerciseDraft } from './entry-form-values';
 import { ExerciseEstimate } from './exercise-estimate';
-import { fillExerciseFields } from './fill-form';
+import { clearExerciseFields, fillExerciseFields } from './fill-form';
 import { SuggestionList } from './suggestion-list';
 import { SuggestionRow } from './suggestion-row';
 import { UntrackedSwitch } from './untracked-switch';
@@ -20,10 +22,13 @@ function buildExerciseDraft({ item, isSaved }: Suggestion<Exercise>): ExerciseDr
 }
 
 export function ExerciseSegment({ onQuickAdd }: { onQuickAdd: (entries: Entry[]) => void }): ReactElement {
+  const { t } = useTranslation();
   const { device } = useServices();
   const today = useToday();
   const form = useFormContext<EntryFormValues>();
-  const query = useWatch({ control: form.control, name: 'exerciseName' });
+  const [query, exerciseDraft] = useWatch({ control: form.control, name: ['exerciseName', 'exerciseDraft'] });
+  const draft = findActiveDraft(exerciseDraft, query);
+  const isFilledFromSuggestion = draft !== undefined && draft.source !== 'ai';
   const { describeExercise } = useItemDescriptions();
   const suggestions = useLocalQuery(['exerciseSuggestions', today], (database) =>
     listExerciseSuggestions(database, today),
@@ -51,7 +56,11 @@ export function ExerciseSegment({ onQuickAdd }: { onQuickAdd: (entries: Entry[])
       <ExerciseFields />
       <ExerciseEstimate />
       <UntrackedSwitch />
-      <SuggestionList kind="exercise" rows={rows} isFiltered={query !== ''} />
+      {isFilledFromSuggestion ? (
+        <TextButton label={t('entry.clearFields')} onPress={() => clearExerciseFields(form)} />
+      ) : (
+        <SuggestionList kind="exercise" rows={rows} isFiltered={query !== ''} />
+      )}
     </>
   );
 }

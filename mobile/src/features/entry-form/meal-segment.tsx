@@ -7,17 +7,20 @@ import { FormRow } from '../../components/forms/form-row';
 import { useFieldSpecs, type FieldSpec } from '../../components/forms/use-field-specs';
 import type { Entry } from '../../domain/entries';
 import { buildMealEntries } from '../../domain/meal-repeats';
-import type { SourcedFood } from '../../domain/portions';
+import type { PortionedFood, SourcedFood } from '../../domain/portions';
 import { useServices } from '../../hooks/use-services';
+import { TextButton } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
 import { Footnote } from '../../ui/list';
-import type { EntryFormValues } from './entry-form-values';
+import { findActiveDraft, type EntryFormValues } from './entry-form-values';
+import { clearMealFields, fillMealPortion } from './fill-form';
 import { MealEstimateButtons } from './meal-estimate-buttons';
-import { MealSummaryCard } from './portion/meal-summary-card';
+import { PortionMultiplier } from './portion/portion-multiplier';
 import { FoodSearchResults } from './search/food-search-results';
 import { QuickFoodList } from './search/quick-food-list';
 import { useFoodSuggestions } from './search/use-food-suggestions';
+import { TypedMealSummary } from './typed-meal-summary';
 import type { MealSteps } from './use-meal-steps';
 
 interface MealSegmentProps {
@@ -29,15 +32,24 @@ export function MealSegment({ mealSteps, onQuickAdd }: MealSegmentProps): ReactE
   const { t } = useTranslation();
   const { device } = useServices();
   const { getNameSpec, getNumberSpec } = useFieldSpecs();
-  const { control, getValues } = useFormContext<EntryFormValues>();
+  const form = useFormContext<EntryFormValues>();
+  const { control, getValues } = form;
+  const portion = useWatch({
+    control,
+    compute: ({ mealDraft, foodName }) => findActiveDraft(mealDraft, foodName)?.portion ?? null,
+  });
   const hasName = useWatch({ control, name: 'foodName', compute: (foodName) => foodName.trim() !== '' });
   const hasPendingFoods = useWatch({ control, name: 'pendingFoods' }).length > 0;
-  const { isSearching, setIsSearching } = mealSteps;
+  const { isSearching, setIsSearching, openPortionEditor } = mealSteps;
   const hasSearchText = isSearching && hasName;
+
+  function fillForm({ food }: PortionedFood): void {
+    mealSteps.stopSearch();
+    fillMealPortion(form, { food, multiplier: 1 });
+  }
 
   const listProps = {
     suggestions: useFoodSuggestions(),
-    onSelect: mealSteps.openPortionEditor,
     onLog: (foods: SourcedFood[]) => onQuickAdd(buildMealEntries(foods, getValues(), device.generateId)),
   };
   const nameSpec: FieldSpec = {
@@ -57,7 +69,8 @@ export function MealSegment({ mealSteps, onQuickAdd }: MealSegmentProps): ReactE
         />
         {!isSearching && <NutrientFields />}
       </Column>
-      {isSearching && <FoodSearchResults {...listProps} />}
+      {isSearching && <FoodSearchResults {...listProps} onSelect={openPortionEditor} />}
+      {portion && !isSearching && <PortionMultiplier portion={portion} onOpenEditor={openPortionEditor} />}
       <MealEstimateButtons>
         <IconButton
           icon={ScanBarcode}
@@ -67,8 +80,9 @@ export function MealSegment({ mealSteps, onQuickAdd }: MealSegmentProps): ReactE
           onPress={mealSteps.openScanner}
         />
       </MealEstimateButtons>
-      {hasPendingFoods && <MealSummaryCard />}
-      {!hasSearchText && <QuickFoodList {...listProps} />}
+      {(hasPendingFoods || portion) && <TypedMealSummary />}
+      {portion && <TextButton label={t('entry.clearFields')} onPress={() => clearMealFields(form)} />}
+      {!portion && !hasSearchText && <QuickFoodList {...listProps} onSelect={fillForm} />}
       {!hasName && <Footnote>{t('food.caloriesOnly.tip')}</Footnote>}
     </>
   );

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../components/bottom-sheet';
 import { SLOT_STYLES } from '../../components/icon-styles';
@@ -14,24 +14,17 @@ import { useSettings } from '../../hooks/use-settings';
 import { Chip, ChipRow } from '../../ui/chip';
 import { FieldError } from '../../ui/field-error';
 import { OptionList } from '../../ui/option-list';
-import type { EntryFormValues } from './entry-form-values';
+import type { EntryFormValues, TimeSelection } from './entry-form-values';
 import { EntryTimeSheet } from './entry-time-sheet';
 
-interface TimeAndSlotChipsProps {
-  hasSlot: boolean;
-  /** Whether the slot follows the time until the user chooses a slot. */
-  isLinkedInitially: boolean;
-}
-
-export function TimeAndSlotChips({ hasSlot, isLinkedInitially }: TimeAndSlotChipsProps): ReactElement {
+export function TimeAndSlotChips({ hasSlot }: { hasSlot: boolean }): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { mealTimes } = useSettings();
   const today = useToday();
   const { formatRelativeTime } = useRelativeDates();
   const [openSheet, setOpenSheet] = useState<'slot' | 'time' | null>(null);
-  const [isSlotChosen, setIsSlotChosen] = useState(!isLinkedInitially);
-  const [isClockTimeChosen, setIsClockTimeChosen] = useState(!isLinkedInitially);
+  const { getValues, setValue } = useFormContext<EntryFormValues>();
 
   const isInFuture = ({ occurredAt }: EntryTime): boolean => occurredAt > clock.getNow().getTime();
   const { value: slot, onChange: setSlot } = useController<EntryFormValues, 'slot'>({ name: 'slot' }).field;
@@ -41,19 +34,19 @@ export function TimeAndSlotChips({ hasSlot, isLinkedInitially }: TimeAndSlotChip
   }).field;
   const timeError = isInFuture(time) && <FieldError message={t('entry.futureTimeError')} />;
 
-  function changeTime(newTime: EntryTime): void {
-    const minuteOfDay = getEntryMinuteOfDay(newTime);
+  function changeTime(newTime: EntryTime, selection: TimeSelection): void {
+    const keepsSelectedClockTime = selection === 'date' && getValues('timeSelection') === 'dateAndTime';
+    if (!keepsSelectedClockTime) setValue('timeSelection', selection);
     setTime(newTime);
-    if (minuteOfDay !== getEntryMinuteOfDay(time)) setIsClockTimeChosen(true);
-    if (!isSlotChosen) setSlot(suggestMealSlot(mealTimes, minuteOfDay));
+    if (!getValues('isSlotSelected')) setSlot(suggestMealSlot(mealTimes, getEntryMinuteOfDay(newTime)));
   }
 
   function changeSlot(newSlot: MealSlot): void {
+    setValue('isSlotSelected', true);
     setSlot(newSlot);
-    setIsSlotChosen(true);
     setOpenSheet(null);
     // The current clock time says nothing about a meal on an earlier day.
-    if (!isClockTimeChosen && time.localDate < today && newSlot !== 'snack')
+    if (getValues('timeSelection') === 'date' && time.localDate < today && newSlot !== 'snack')
       setTime(moveEntryTime(time, time.localDate, mealTimes[newSlot]));
   }
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormScreen } from '../../components/forms/use-form-screen';
-import type { Entry, EntryKind } from '../../domain/entries';
+import { ENTRY_KINDS, type Entry, type EntryKind } from '../../domain/entries';
 import { buildMealEntries } from '../../domain/meal-repeats';
 import type { SourcedFood } from '../../domain/portions';
 import { useDoubleTapGuard } from '../../hooks/use-double-tap-guard';
@@ -10,22 +10,30 @@ import { useEntryWrites } from '../../hooks/use-entry-writes';
 import { useServices } from '../../hooks/use-services';
 import { useSettings } from '../../hooks/use-settings';
 import { readNewEntry, type EntryFormValues } from './entry-form-values';
+import { clearExerciseFields, clearMealFields, clearWeightFields } from './fill-form';
 
 export interface EntrySaving {
   /** The sheet's main button. */
   primaryAction: { label: string; onPress: () => unknown };
-  /** Saves the pending foods and `lastFoods`, and closes the sheet. */
+  /** Saves the pending foods and `lastFoods`. */
   saveFoods: (lastFoods: SourcedFood[]) => Promise<void>;
   /** Logs at once and leaves the sheet open, with the search text cleared for the next item. */
   quickAddEntries: (entries: Entry[]) => Promise<void>;
   discardSheet: ReactElement | null;
 }
 
-/** The ways in which Add Entry writes its form. */
+/** A segment has unsaved input if its `mainField` was changed. */
+const SEGMENTS = {
+  meal: { mainField: 'mealKcal', clearFields: clearMealFields },
+  exercise: { mainField: 'exerciseKcal', clearFields: clearExerciseFields },
+  weight: { mainField: 'weight', clearFields: clearWeightFields },
+} as const;
+
+/** The ways in which Add Entry writes its form. Saving closes the sheet, unless another segment has input. */
 export function useEntrySaving(
   form: UseFormReturn<EntryFormValues>,
-  initialValues: EntryFormValues,
   kind: EntryKind,
+  showSegment: (kind: EntryKind) => void,
 ): EntrySaving {
   const { t } = useTranslation();
   const { generateId } = useServices().device;
@@ -38,8 +46,25 @@ export function useEntrySaving(
     control,
     compute: ({ foodName, mealKcal }) => foodName !== '' || mealKcal !== '',
   });
+
+  function hasUnsavedInput(segmentKind: EntryKind): boolean {
+    const { mainField } = SEGMENTS[segmentKind];
+    return form.getValues(mainField) !== form.formState.defaultValues?.[mainField];
+  }
+
+  /** Resolves to true if the sheet can close. */
+  async function saveSegment(entries: Entry[]): Promise<boolean> {
+    if (!(await addEntries(entries))) return false;
+    const unsavedKind = ENTRY_KINDS.find((otherKind) => otherKind !== kind && hasUnsavedInput(otherKind));
+    if (unsavedKind === undefined) return true;
+    form.setValue('pendingFoods', []);
+    SEGMENTS[kind].clearFields(form);
+    showSegment(unsavedKind);
+    return false;
+  }
+
   const { submitForm, closeScreen, discardSheet } = useFormScreen(form, (values) =>
-    addEntries([
+    saveSegment([
       ...buildMealEntries(values.pendingFoods, values, generateId),
       readNewEntry(values, kind, generateId(), weightUnit),
     ]),
@@ -48,16 +73,18 @@ export function useEntrySaving(
   async function saveFoods(lastFoods: SourcedFood[]): Promise<void> {
     const values = form.getValues();
     const entries = buildMealEntries([...values.pendingFoods, ...lastFoods], values, generateId);
-    if ((await form.trigger('time')) && (await addEntries(entries))) closeScreen();
+    if ((await form.trigger('time')) && (await saveSegment(entries))) closeScreen();
   }
 
   async function quickAddEntries(entries: Entry[]): Promise<void> {
     const isAdded = (await form.trigger('time')) && (await addEntries(entries));
     if (!isAdded) return;
-    const { time, slot, isUntracked, ...typedValues } = form.getValues();
-    form.reset({ ...initialValues, time, slot, isUntracked });
+    const values = form.getValues();
+    const { time, timeSelection, slot, isSlotSelected, isUntracked } = values;
+    // The values that the added entries used become defaults, so they no longer count as unsaved.
+    form.reset({ ...form.formState.defaultValues, time, timeSelection, slot, isSlotSelected, isUntracked });
     form.reset(
-      (values) => ({ ...values, ...typedValues, [kind === 'meal' ? 'foodName' : 'exerciseName']: '' }),
+      { ...values, [kind === 'meal' ? 'foodName' : 'exerciseName']: '' },
       { keepDefaultValues: true },
     );
     setHasQuickAdded(true);

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import type { PortionedFood } from '../../domain/portions';
-import { usePlatformControls } from '../../ui/platform-controls';
-import type { EntryFormValues } from './entry-form-values';
+import { useBackPress } from '../../ui/use-back-press';
+import { readTypedMeal, type EntryFormValues } from './entry-form-values';
+import { addPendingFood } from './fill-form';
 
 type MealStep = { name: 'form' } | { name: 'barcode' } | { name: 'portion'; portionedFood: PortionedFood };
 
@@ -12,6 +14,8 @@ export interface MealSteps {
   /** While true, the form shows only its Name and Calories fields, above the search results. */
   isSearching: boolean;
   setIsSearching: (isSearching: boolean) => void;
+  /** Also dismisses the keyboard. */
+  stopSearch: () => void;
   openScanner: () => void;
   openPortionEditor: (portionedFood: PortionedFood) => void;
   returnToForm: () => void;
@@ -22,17 +26,21 @@ const FORM_STEP: MealStep = { name: 'form' };
 /** The steps replace each other inside the Add Entry sheet, so they share its form and close with it. */
 export function useMealSteps(form: UseFormReturn<EntryFormValues>): MealSteps {
   const navigation = useNavigation();
-  const { interceptBackPress } = usePlatformControls();
   const [step, setStep] = useState(FORM_STEP);
   const [isSearching, setIsSearching] = useState(false);
 
   // A screen above this one can return values for the fields that the search hides.
   useEffect(() => navigation.addListener('blur', () => setIsSearching(false)), [navigation]);
 
-  useEffect(() => {
-    if (step.name !== 'form') return interceptBackPress(() => setStep(FORM_STEP));
-    if (isSearching) return interceptBackPress(() => setIsSearching(false));
-  }, [step.name, isSearching, interceptBackPress]);
+  const returnToForm = (): void => setStep(FORM_STEP);
+
+  function stopSearch(): void {
+    Keyboard.dismiss();
+    setIsSearching(false);
+  }
+
+  useBackPress(returnToForm, step.name !== 'form');
+  useBackPress(stopSearch, step.name === 'form' && isSearching);
 
   /** Only the form shows the time and its error, so an invalid time keeps the user there. */
   async function openStep(nextStep: MealStep): Promise<void> {
@@ -40,12 +48,22 @@ export function useMealSteps(form: UseFormReturn<EntryFormValues>): MealSteps {
     else setIsSearching(false);
   }
 
+  /** A meal that has calories becomes a pending food, so that it is saved with the scanned product. */
+  async function openScanner(): Promise<void> {
+    if (form.getValues('mealKcal') !== '') {
+      if (!(await form.trigger())) return;
+      addPendingFood(form, { ...readTypedMeal(form.getValues()), portionLabel: null });
+    }
+    await openStep({ name: 'barcode' });
+  }
+
   return {
     step,
     isSearching,
     setIsSearching,
-    openScanner: () => void openStep({ name: 'barcode' }),
+    stopSearch,
+    openScanner: () => void openScanner(),
     openPortionEditor: (portionedFood) => void openStep({ name: 'portion', portionedFood }),
-    returnToForm: () => setStep(FORM_STEP),
+    returnToForm,
   };
 }

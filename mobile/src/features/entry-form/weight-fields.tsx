@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
 import { FormRow } from '../../components/forms/form-row';
 import { FormStepper } from '../../components/forms/form-stepper';
 import { useFieldSpecs } from '../../components/forms/use-field-specs';
@@ -10,10 +9,9 @@ import { useToday } from '../../hooks/use-now';
 import { useSettings } from '../../hooks/use-settings';
 import type { EntryFormValues } from './entry-form-values';
 
-export function WeightFields(): ReactElement {
+export function WeightFields({ autoFocus }: { autoFocus?: boolean }): ReactElement {
   const { weightUnit } = useSettings();
   const { getNumberSpec } = useFieldSpecs();
-  const { getValues } = useFormContext<EntryFormValues>();
   const { referenceWeightKg } = useDailySummary(useToday());
   return (
     <>
@@ -23,7 +21,7 @@ export function WeightFields(): ReactElement {
         limit={getWeightLimit(weightUnit)}
         step={0.1}
         startValue={convertFromKg(referenceWeightKg, weightUnit)}
-        autoFocus={getValues('weight') === ''}
+        autoFocus={autoFocus}
       />
       <FormRow<EntryFormValues> fields={{ bodyFatPercent: getNumberSpec('bodyFatPercent') }} />
     </>

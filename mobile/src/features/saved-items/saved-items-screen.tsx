@@ -25,14 +25,14 @@ function SavedItemRow({ item }: { item: SavedItem }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const runWrite = useLocalWrite();
-  const { describeFood, describeExercise } = useItemDescriptions();
+  const { describeAmount, describeFood, describeExercise } = useItemDescriptions();
   const { name, isFavorite } = item;
   const toggleFavorite = (): Promise<boolean> =>
     runWrite(({ database }) => upsertSavedItem(database, { ...item, isFavorite: !isFavorite }));
 
   return (
     <ListRow
-      title={name}
+      title={item.kind === 'meal' ? describeAmount(name, item.amountG) : name}
       subtitle={item.kind === 'meal' ? describeFood(item) : describeExercise(item)}
       control={
         <IconButton

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { KcalText } from '../../components/kcal-text';
 import type { DailySummary } from '../../domain/daily-summary';
 import { METRIC_SELECTORS } from '../../domain/metrics';
+import { useTodayOverview } from '../../hooks/use-daily-summaries';
 import { useFormatters } from '../../hooks/use-formatters';
 import { Card } from '../../ui/card';
 import { Column, EqualColumns } from '../../ui/layout';
@@ -36,8 +37,9 @@ function DayTotal({
 }
 
 export function DayTotals({ summary }: { summary: DailySummary }): ReactElement {
-  // Today has a running balance from its first entry on. An earlier day without meals has none.
-  const hasBalance = summary.meals.mealCount > 0 || (summary.isToday && summary.exercise.durationMinutes > 0);
+  const { isFirstRun } = useTodayOverview();
+  // Today has a running balance whenever Home shows one. An earlier day without meals has none.
+  const hasBalance = summary.isToday ? !isFirstRun : summary.meals.mealCount > 0;
   return (
     <Card style={styles.card}>
       <EqualColumns gap="xs">

@@ -3,7 +3,13 @@ import { buildExerciseEntry, buildHealthDay, buildMealEntry } from '../../../dev
 import type { SeedRecords } from '../../../dev/seeds/seed-records';
 import { addMeal } from '../../../test/entry-actions';
 import { renderApp } from '../../../test/render-app';
-import { performAccessibilityAction, pressButton, selectOption, setSwitch } from '../../../test/user-actions';
+import {
+  fillField,
+  performAccessibilityAction,
+  pressButton,
+  selectOption,
+  setSwitch,
+} from '../../../test/user-actions';
 import { listEntries } from '../../database/entries';
 import { excludedDays, mealEntries } from '../../database/schema';
 import { getSingleDayRange } from '../../domain/local-date';
@@ -36,6 +42,21 @@ it('opens a date of an earlier month through the calendar', async () => {
   await selectOption(/December 24/);
 
   expect(await screen.findByText('Roast chicken')).toBeOnTheScreen();
+});
+
+it('shows an amount with its fraction of a gram', async () => {
+  await openTimeline({ meals: [buildMealEntry({ amountG: 4.5 })] });
+
+  expect(await screen.findByText('12:00 · 4.5 g')).toBeOnTheScreen();
+});
+
+it('counts an edited meal once against its slot’s budget', async () => {
+  await openTimeline({ meals: [buildMealEntry({ slot: 'dinner', kcal: 650 })] });
+  await pressButton(/^Rice bowl/);
+
+  await fillField('Calories', '700');
+
+  expect(screen.getByText('700 of 2,000 kcal')).toBeOnTheScreen();
 });
 
 it('marks an exercise that the health total contains', async () => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { EXERCISE_STYLE, METRIC_STYLES, SLOT_STYLES } from '../../components/icon-styles';
+import { useItemDescriptions } from '../../components/use-item-descriptions';
 import { isExerciseCounted, type DailySummary } from '../../domain/daily-summary';
 import type { Entry } from '../../domain/entries';
 import { getEntryMinuteOfDay } from '../../domain/entry-time';
@@ -17,6 +18,7 @@ interface EntryPresentation {
 export function useEntryPresentation(entry: Entry, summary: DailySummary): EntryPresentation {
   const { t } = useTranslation();
   const { formatNumber, formatTime, formatWeight, weightUnit } = useFormatters();
+  const { describeAmount } = useItemDescriptions();
   const time = formatTime(getEntryMinuteOfDay(entry));
 
   if (entry.kind === 'weight') {
@@ -34,8 +36,7 @@ export function useEntryPresentation(entry: Entry, summary: DailySummary): Entry
 
   const amount = { value: formatNumber(entry.kcal), unit: t('common.units.kcal') };
   if (entry.kind === 'meal') {
-    const details =
-      entry.amountG === null ? [time] : [time, `${formatNumber(entry.amountG)} ${t('common.units.g')}`];
+    const details = entry.amountG === null ? [time] : [time, describeAmount(null, entry.amountG)];
     return { iconStyle: SLOT_STYLES[entry.slot], title: entry.name, details, amount };
   }
   return {

@@ -35,7 +35,7 @@ export const common = {
   },
   renderError: {
     title: 'Something went wrong',
-    message: 'This screen couldn’t be shown. Your records are safe.',
+    message: 'This screen couldn’t be shown.\nYour records are safe.',
   },
   tabs: { home: 'Home', timeline: 'Timeline', trends: 'Trends', reports: 'Reports' },
   units: {

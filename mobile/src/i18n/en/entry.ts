@@ -11,6 +11,7 @@ export const entry = {
   untracked: 'My phone or watch didn’t record this',
   untrackedHint: 'Adds it on top of your health data',
   quickAdd: 'Quick add',
+  clearFields: 'Clear and choose another',
   logNow: 'Log {{name}}',
   logAgain: 'Log again today',
   noSuggestions: {

@@ -1,7 +1,7 @@
 export const fields = {
   name: 'Name',
   nameError: 'Enter a name of 1 to {{max}} characters',
-  foodPlaceholder: 'Type or search a food',
+  foodPlaceholder: 'Type or search',
   exercisePlaceholder: 'Walking, cycling, yoga…',
   rangeError: 'Enter {{subject}} from {{min}} to {{max}} {{unit}}',
   sex: 'Sex',

@@ -37,7 +37,7 @@ export const common: typeof english = {
   },
   renderError: {
     title: '問題が発生しました',
-    message: '画面を表示できませんでした。記録は失われていません。',
+    message: '画面を表示できませんでした。\n記録は失われていません。',
   },
   tabs: { home: 'ホーム', timeline: 'タイムライン', trends: 'トレンド', reports: 'レポート' },
   units: {

@@ -13,6 +13,7 @@ export const entry: typeof english = {
   untracked: 'スマホやウォッチで計測していない',
   untrackedHint: 'ヘルスケアデータの消費に上乗せします',
   quickAdd: 'クイック追加',
+  clearFields: 'クリアして選び直す',
   logNow: '{{name}}を記録',
   logAgain: '今日の記録にコピー',
   noSuggestions: {

@@ -21,7 +21,8 @@ export const food: typeof english = {
       grams: { label: '分量', subject: '分量', unit: 'g' },
       servings: { label: '倍率', subject: '倍率', unit: '倍' },
     },
-    sizes: '目安量',
+    title: '食べた量',
+    otherAmount: '分量を指定',
     multiplier: '{{multiplier}}倍',
     tooLarge: '1件に記録できる上限を超えています。分量を減らしてください。',
     addAnother: '続けて追加',
@@ -80,7 +81,7 @@ export const food: typeof english = {
       },
       rateLimited: {
         title: '検索が集中しています',
-        message: '1分ほど待ってから試すか、手入力してください。',
+        message: '1分後に試すか、手入力してください。',
       },
       unavailable: {
         title: '商品データベースに接続できません',
@@ -91,7 +92,7 @@ export const food: typeof english = {
       title: '商品を登録',
       headings: {
         notFound: '商品が見つかりませんでした',
-        incomplete: 'この商品には栄養成分の登録がありません',
+        incomplete: '栄養成分が未登録の商品です',
         failed: '栄養成分を入力',
       },
       message: '栄養成分表示を一度入力すれば、次からはオフラインでも読み取れます。',

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { SAMPLE_BARCODES } from '../../../../dev/fakes/fake-product-database';
 import type { FakeServices } from '../../../../dev/fakes/fake-services';
 import { getDemoFood } from '../../../../dev/seeds/demo-menu';
+import { typeMeal } from '../../../../test/entry-actions';
 import { renderApp } from '../../../../test/render-app';
 import { fillField, pressButton } from '../../../../test/user-actions';
 import { mealEntries, savedMeals } from '../../../database/schema';
@@ -24,6 +25,20 @@ it('logs one serving of a scanned product', async () => {
 
   expect(database.select().from(mealEntries).all()).toMatchObject([
     { name: 'Maple nut granola', amountG: 50, kcal: 220, source: 'barcode' },
+  ]);
+});
+
+it('saves a typed meal together with a product that is scanned after it', async () => {
+  const { services, database } = await renderApp();
+  services.barcodeScanner.presentBarcode(SAMPLE_BARCODES.granola);
+  await typeMeal('Yogurt', '90');
+  await pressButton('Scan barcode');
+
+  await pressButton('Save 2 foods');
+
+  expect(database.select().from(mealEntries).all()).toMatchObject([
+    { name: 'Yogurt' },
+    { name: 'Maple nut granola' },
   ]);
 });
 

@@ -10,6 +10,7 @@ import {
   AMOUNT_LIMITS,
   getAmountUnit,
   isWithinMealLimits,
+  PORTION_MULTIPLIERS,
   scaleFood,
   type PortionedFood,
 } from '../../../domain/portions';
@@ -23,7 +24,6 @@ export interface AmountFormValues {
   amount: string;
 }
 
-const MULTIPLIERS = [0.5, 1, 1.5, 2];
 const SERVING_STEP = 0.5;
 /** Foods that are eaten in smaller amounts, such as oil, change by 1 g instead of 10 g. */
 const MIN_COARSE_AMOUNT_G = 30;
@@ -43,7 +43,7 @@ function useAmountOptions({
   const { t } = useTranslation();
   const { fractionDigits } = AMOUNT_LIMITS[getAmountUnit(food)];
   const portionOptions = portions.map(({ amountG, label }) => ({ value: amountG, label }));
-  const multipleOptions = (portions.length === 0 ? MULTIPLIERS : [1]).map((multiplier) => {
+  const multipleOptions = (portions.length === 0 ? PORTION_MULTIPLIERS : [1]).map((multiplier) => {
     const value = roundTo(defaultAmount * multiplier, fractionDigits);
     return {
       value,
@@ -85,7 +85,7 @@ export function AmountCard({ portionedFood, amount, children }: AmountCardProps)
     >
       <Column gap="md" style={styles.details}>
         <SegmentedControl
-          label={t('food.portion.sizes')}
+          label={t('food.portion.title')}
           options={useAmountOptions(portionedFood)}
           value={amount}
           onChange={(value) => setValue('amount', formatFieldNumber(value), { shouldValidate: true })}

@@ -10,7 +10,6 @@ import {
 import type { Suggestion } from '../../../domain/suggestions';
 import { useFormatters } from '../../../hooks/use-formatters';
 import { SuggestionRow } from '../suggestion-row';
-import { useAmountTexts } from '../use-amount-texts';
 
 interface FoodRowActions {
   onSelect: (portionedFood: PortionedFood) => void;
@@ -33,8 +32,7 @@ export function OwnFoodRow({
   onSelect,
   onLog,
 }: OwnFoodRowProps): ReactElement {
-  const { describeFood } = useItemDescriptions();
-  const { describeAmount } = useAmountTexts();
+  const { describeAmount, describeFood } = useItemDescriptions();
   return (
     <SuggestionRow
       name={describeAmount(item.name, item.amountG)}
@@ -53,7 +51,7 @@ export function CatalogFoodRow({
 }: FoodRowActions & { result: PortionedFood }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { describeAmount } = useAmountTexts();
+  const { describeAmount } = useItemDescriptions();
   const food = scaleFood(result.food, result.defaultAmount);
   const portion = result.portions.find(({ amountG }) => amountG === food.amountG);
   const details = [

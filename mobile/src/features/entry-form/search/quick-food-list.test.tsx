@@ -3,7 +3,7 @@ import { buildMealEntry } from '../../../../dev/seeds/builders';
 import { getDemoFood } from '../../../../dev/seeds/demo-menu';
 import type { SeedRecords } from '../../../../dev/seeds/seed-records';
 import { renderApp } from '../../../../test/render-app';
-import { pressButton, selectOption } from '../../../../test/user-actions';
+import { fillField, pressButton, selectOption } from '../../../../test/user-actions';
 import { listMealEntries } from '../../../database/meal-entries';
 import { getSingleDayRange } from '../../../domain/local-date';
 
@@ -40,6 +40,54 @@ it('logs a part of yesterday’s meal', async () => {
   await pressButton('Save 1 food');
 
   expect(listTodaysMeals()).toMatchObject([{ name: 'Salad' }]);
+});
+
+it('does not offer yesterday’s meal again while its foods are pending', async () => {
+  await openAddEntryAtNoon(YESTERDAYS_MEALS);
+
+  await pressButton(/^Yesterday’s lunch/);
+
+  expect(screen.queryByRole('button', { name: 'Log Yesterday’s lunch' })).not.toBeOnTheScreen();
+});
+
+it('saves the edited calories of a food that filled the form', async () => {
+  const listTodaysMeals = await openAddEntryAtNoon(YESTERDAYS_MEALS);
+  await pressButton(/^Soba/);
+
+  await fillField('Calories', '500');
+  await pressButton('Save');
+
+  expect(listTodaysMeals()).toMatchObject([{ name: 'Soba', kcal: 500 }]);
+});
+
+it('applies each multiplier to the original food', async () => {
+  await openAddEntryAtNoon(YESTERDAYS_MEALS);
+  await pressButton(/^Soba/);
+  await selectOption('2×');
+
+  await selectOption('0.5×');
+
+  expect(screen.getByLabelText('Calories')).toHaveDisplayValue('325');
+});
+
+it('logs only the typed number of servings from Other amount', async () => {
+  const listTodaysMeals = await openAddEntryAtNoon(YESTERDAYS_MEALS);
+  await pressButton(/^Soba/);
+  await pressButton('Other amount');
+
+  await fillField('Servings', '1.2');
+  await pressButton('Save');
+
+  expect(listTodaysMeals()).toMatchObject([{ name: 'Soba ×1.2', kcal: 780 }]);
+});
+
+it('lists the foods again after the form is cleared', async () => {
+  await openAddEntryAtNoon(YESTERDAYS_MEALS);
+  await pressButton(/^Soba/);
+
+  await pressButton('Clear and choose another');
+
+  expect(screen.getByRole('button', { name: 'Log Toast' })).toBeOnTheScreen();
 });
 
 it('keeps the order of the foods after one is logged', async () => {

@@ -6,7 +6,6 @@ import { listSlotEntries } from '../../../database/suggestions';
 import { addDays, getSingleDayRange } from '../../../domain/local-date';
 import { pickSourcedFood } from '../../../domain/portions';
 import { filterSuggestions } from '../../../domain/suggestions';
-import { useDoubleTapGuard } from '../../../hooks/use-double-tap-guard';
 import { useFormatters } from '../../../hooks/use-formatters';
 import { useLocalQuery } from '../../../hooks/use-local-query';
 import { useToday } from '../../../hooks/use-now';
@@ -23,24 +22,25 @@ export function QuickFoodList({ suggestions, ...actions }: FoodListProps): React
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatters();
   const today = useToday();
-  const { control, getValues, setValue } = useFormContext<EntryFormValues>();
+  const { control, setValue } = useFormContext<EntryFormValues>();
   const [query, slot, { localDate }] = useWatch({ control, name: ['foodName', 'slot', 'time'] });
+  const hasPendingFoods = useWatch({ control, name: 'pendingFoods' }).length > 0;
   const previousDate = addDays(localDate, -1);
   const previousMeal = useLocalQuery(['slotEntries', slot, previousDate], (database) =>
     listSlotEntries(database, slot, getSingleDayRange(previousDate)),
   );
 
   // As pending foods, the meal's items can be removed one by one before saving.
-  const reviewPreviousMeal = useDoubleTapGuard(() => {
+  function reviewPreviousMeal(): void {
     const foods = previousMeal.map((entry) => ({ ...pickSourcedFood(entry), portionLabel: null }));
-    setValue('pendingFoods', [...getValues('pendingFoods'), ...foods], { shouldDirty: true });
-  });
+    setValue('pendingFoods', foods, { shouldDirty: true });
+  }
 
   const matches = filterSuggestions(suggestions, query);
   const rows = matches.map((suggestion) => (
     <OwnFoodRow key={suggestion.key} suggestion={suggestion} {...actions} />
   ));
-  if (query === '' && previousMeal.length > 0) {
+  if (query === '' && !hasPendingFoods && previousMeal.length > 0) {
     const name =
       localDate === today
         ? t(`food.repeats.yesterday.${slot}`)
