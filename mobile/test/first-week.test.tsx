@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildMealEntry } from '../dev/seeds/builders';
-import { addMeal, openEntrySegment, typeMeal } from './entry-actions';
+import { openEntrySegment, typeMeal } from './entry-actions';
 import { finishFromGoalStep } from './onboarding-actions';
 import { renderApp } from './render-app';
 import { fillField, pressButton, selectOption } from './user-actions';

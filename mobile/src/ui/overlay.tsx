@@ -1,7 +1,6 @@
 import { omit } from 'es-toolkit/object';
 import {
   createContext,
-  Fragment,
   use,
   useId,
   useLayoutEffect,
@@ -30,8 +29,15 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
       <View aria-hidden={overlayEntries.length > 0} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {overlayEntries.map(([id, overlay]) => (
-        <Fragment key={id}>{overlay}</Fragment>
+      {overlayEntries.map(([id, overlay], index) => (
+        <View
+          key={id}
+          aria-hidden={index < overlayEntries.length - 1}
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+        >
+          {overlay}
+        </View>
       ))}
     </OverlayContext>
   );
