@@ -1,17 +1,31 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { buildInstant, getLocalDate, getMinuteOfDay, type LocalDate } from '../domain/local-date';
 import { useFormatters } from '../hooks/use-formatters';
 import { useNow } from '../hooks/use-now';
 import type { IconStyle } from '../ui/icon';
+import { Row } from '../ui/layout';
 import { ListRow } from '../ui/list';
 import { usePlatformControls } from '../ui/platform-controls';
+import { useIsLargeText } from '../ui/use-is-large-text';
 
 /** The time picker needs a date. On this one no time zone changes its clocks. */
 const REFERENCE_DATE = '2025-01-15';
 
-interface TimeRowProps {
+interface PickerRowProps {
   title: string;
   iconStyle?: IconStyle;
+}
+
+/** Shows `children` after the title, or below it at large text sizes. */
+function PickerRow({ children, ...rowProps }: PropsWithChildren<PickerRowProps>): ReactElement {
+  return useIsLargeText() ? (
+    <ListRow {...rowProps} subtitle={<Row>{children}</Row>} />
+  ) : (
+    <ListRow {...rowProps} control={children} />
+  );
+}
+
+interface TimeRowProps extends PickerRowProps {
   minuteOfDay: number;
   onChange: (minuteOfDay: number) => void;
 }
@@ -29,7 +43,11 @@ export function TimeRow({ title, iconStyle, minuteOfDay, onChange }: TimeRowProp
       onChange={(value) => onChange(getMinuteOfDay(value))}
     />
   );
-  return <ListRow title={title} iconStyle={iconStyle} control={picker} />;
+  return (
+    <PickerRow title={title} iconStyle={iconStyle}>
+      {picker}
+    </PickerRow>
+  );
 }
 
 interface DateRowProps {
@@ -54,5 +72,5 @@ export function DateRow({ title, localDate, onChange }: DateRowProps): ReactElem
       onChange={(value) => onChange(getLocalDate(value))}
     />
   );
-  return <ListRow title={title} control={picker} />;
+  return <PickerRow title={title}>{picker}</PickerRow>;
 }

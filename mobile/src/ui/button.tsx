@@ -69,6 +69,7 @@ export function TextButton({ label, onPress, color = 'primary', isInline }: Text
         weight="semibold"
         color={color}
         align={isInline ? undefined : 'center'}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
       >
         {label}
       </Text>

@@ -5,6 +5,7 @@ import { IconTile, type IconStyle } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { SPACING } from './theme';
+import { useIsLargeText } from './use-is-large-text';
 
 /** `children` are the buttons for the next step. */
 interface StateProps extends PropsWithChildren, IconStyle {
@@ -14,10 +15,11 @@ interface StateProps extends PropsWithChildren, IconStyle {
 
 /** A card that says what happened, such as being offline or reaching a limit. */
 export function StateCard({ icon, color, title, message, children }: StateProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
       <Row gap="md" align="flex-start">
-        <IconTile icon={icon} color={color} size={42} />
+        {!isLargeText && <IconTile icon={icon} color={color} size={42} />}
         <Column flex={1}>
           <Text role="heading" weight="semibold">
             {title}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from './layout';
 import { Text } from './text';
 import { TextEntry, type TextEntryProps } from './text-entry';
-import { FONT_WEIGHTS, RADIUS, SPACING } from './theme';
+import { COMPACT_MAX_FONT_SCALE, FONT_WEIGHTS, RADIUS, SPACING } from './theme';
 import { useColors } from './theme-context';
 
 interface TextFieldProps extends Omit<TextEntryProps, 'style' | 'variant'> {
@@ -14,6 +14,8 @@ interface TextFieldProps extends Omit<TextEntryProps, 'style' | 'variant'> {
 }
 
 const VERTICAL_PADDING = 7;
+/** An input does not wrap. At this scale a 13-digit barcode fits a 320-point screen. */
+const MAX_INPUT_FONT_SCALE = 1.7;
 
 /** A labelled input. The input covers the whole box, so a tap anywhere in it starts typing. */
 export function TextField({
@@ -49,10 +51,21 @@ export function TextField({
       </View>
       <Row aria-hidden gap="xs" align="baseline">
         {/* An invisible copy of the text gives the line its height and the unit its position. */}
-        <Text variant="title" weight={weight} numberOfLines={1} style={styles.invisible}>
+        <Text
+          variant="title"
+          weight={weight}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
+          style={styles.invisible}
+        >
           {(unit !== undefined && (entryProps.value || entryProps.placeholder)) || '\u00A0'}
         </Text>
-        <Text variant="label" color="textSecondary" style={styles.unit}>
+        <Text
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.unit}
+        >
           {unit}
         </Text>
       </Row>
@@ -61,6 +74,7 @@ export function TextField({
         accessibilityHint={unit}
         {...entryProps}
         variant="title"
+        maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -7,7 +7,7 @@ import { TextButton } from './button';
 import { Icon } from './icon';
 import { ScreenFocusContext } from './screen-focus';
 import { Text } from './text';
-import { ANIMATION_DURATION_MS, RADIUS, SPACING } from './theme';
+import { ANIMATION_DURATION_MS, COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from './theme';
 import { useColors } from './theme-context';
 
 interface Toast {
@@ -68,7 +68,12 @@ export function ToastOutlet(): ReactElement | null {
       style={[styles.toast, { backgroundColor: isError ? colors.danger : colors.text }]}
     >
       <Icon icon={isError ? CircleAlert : Check} color="background" size={18} />
-      <Text color="background" numberOfLines={isError ? undefined : 2} style={styles.message}>
+      <Text
+        color="background"
+        numberOfLines={isError ? undefined : 2}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && <TextButton label={action.label} color="background" onPress={runAction} />}

@@ -64,6 +64,13 @@ export function FormRow<Values extends FieldValues>({
   const isLargeText = useIsLargeText();
   const [rowWidth, setRowWidth] = useState(Infinity);
   const isWrapped = isLargeText || rowWidth / specs.length < MIN_FIELD_WIDTH;
+  // Pairs have the longest labels and values, which need a whole line at large text sizes.
+  const isStacked = isLargeText && specs.length === 2;
+
+  function getFlexBasis(flex: number): `${number}%` | 0 {
+    if (isStacked) return '100%';
+    return isWrapped ? `${40 * flex}%` : 0;
+  }
 
   return (
     <Column gap="sm">
@@ -74,7 +81,7 @@ export function FormRow<Values extends FieldValues>({
         onLayout={({ nativeEvent }) => setRowWidth(nativeEvent.layout.width)}
       >
         {specs.map(([name, { flex = 1, ...spec }]) => (
-          <View key={name} style={{ flexGrow: flex, flexBasis: isWrapped ? `${40 * flex}%` : 0 }}>
+          <View key={name} style={{ flexGrow: flex, flexBasis: getFlexBasis(flex) }}>
             <FormField
               name={name}
               spec={spec}

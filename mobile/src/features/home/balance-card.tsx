@@ -3,20 +3,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { KcalText } from '../../components/kcal-text';
 import type { DailySummary } from '../../domain/daily-summary';
 import { calculateExpenditureGoal } from '../../domain/goals';
 import { useFormatters } from '../../hooks/use-formatters';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Gauge } from '../../ui/gauge';
-import { Dot } from '../../ui/icon';
-import { Column, Row, Separator } from '../../ui/layout';
+import { Separator } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useAnimatedNumber } from '../../ui/use-animated-number';
 import { BalanceSheet } from './balance-sheet';
+import { EnergyTotals } from './energy-totals';
 import { NutrientBars } from './nutrient-bars';
 
 /** A balance of this magnitude no longer fits inside the gauge at the hero size. */
@@ -42,21 +41,6 @@ function GaugeLabel({ balanceKcal, caption }: { balanceKcal: number; caption: st
         {caption}
       </Text>
     </>
-  );
-}
-
-function EnergyTotal({ metric, kcal }: { metric: 'intake' | 'expenditure'; kcal: number }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Column align={metric === 'intake' ? 'flex-start' : 'flex-end'} style={styles.total}>
-      <Row style={styles.legend}>
-        <Dot color={metric} />
-        <Text variant="caption" color="textSecondary">
-          {t(`common.metrics.${metric}`)}
-        </Text>
-      </Row>
-      <KcalText variant="value" kcal={useAnimatedNumber(kcal)} />
-    </Column>
   );
 }
 
@@ -87,23 +71,7 @@ export function BalanceCard({ summary }: { summary: DailySummary }): ReactElemen
           <GaugeLabel balanceKcal={balanceKcal} caption={t('home.kcalSoFar')} />
         </Gauge>
       </Touchable>
-      <Column accessible>
-        <Row gap="sm" align="flex-start" justify="space-between">
-          <EnergyTotal metric="intake" kcal={intakeKcal} />
-          <EnergyTotal metric="expenditure" kcal={expenditureKcal} />
-        </Row>
-        <Row justify="space-between" canWrap style={styles.details}>
-          <Text variant="caption" color="textSecondary">
-            {t('home.intakeGoal', { kcal: formatNumber(goals.intakeKcal) })}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t(`home.expenditureParts.${resting.source}`, {
-              resting: formatNumber(resting.kcal),
-              active: formatNumber(activeKcal),
-            })}
-          </Text>
-        </Row>
-      </Column>
+      <EnergyTotals summary={summary} />
       <Separator />
       <NutrientBars summary={summary} />
       {isSheetOpen && <BalanceSheet summary={summary} onClose={() => setIsSheetOpen(false)} />}
@@ -127,9 +95,4 @@ export function FirstRunCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
-  total: { flexShrink: 1 },
-  legend: { gap: 6 },
-  details: { columnGap: SPACING.md },
-});
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

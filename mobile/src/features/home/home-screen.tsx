@@ -11,6 +11,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { useSyncHealth } from '../../hooks/use-health-sync';
 import { IconButton } from '../../ui/icon-button';
 import { useColors } from '../../ui/theme-context';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { BalanceCard, FirstRunCard } from './balance-card';
 import { HealthSyncNote } from './health-sync-note';
 import { MetricCards } from './metric-cards';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const colors = useColors();
+  const dateStyle = useIsLargeText() ? 'shortWeekdayMonthDay' : 'weekdayMonthDay';
   const overview = useTodayOverview();
   const syncHealth = useSyncHealth();
   // Only a pull shows the spinner. An automatic sync would otherwise shift the whole screen.
@@ -35,7 +37,7 @@ export function HomeScreen(): ReactElement {
   return (
     <TabScreen
       title={t('common.today')}
-      subtitle={formatDate(overview.summary.localDate, 'weekdayMonthDay')}
+      subtitle={formatDate(overview.summary.localDate, dateStyle)}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}

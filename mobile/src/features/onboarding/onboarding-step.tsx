@@ -5,7 +5,7 @@ import { StackScreen } from '../../components/stack-screen';
 import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../ui/theme';
 import { STEP_NAMES, useOnboardingStep } from './use-onboarding-step';
 
 interface OnboardingStepProps extends PropsWithChildren {
@@ -25,7 +25,7 @@ export function OnboardingStep({ title, subtitle, footer, children }: Onboarding
         </Column>
       }
       actions={
-        <Text variant="label" color="textSecondary">
+        <Text variant="label" color="textSecondary" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {t('onboarding.progress', { step: stepNumber, total: STEP_NAMES.length })}
         </Text>
       }

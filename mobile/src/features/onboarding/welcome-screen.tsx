@@ -14,7 +14,7 @@ import { Icon } from '../../ui/icon';
 import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { Text } from '../../ui/text';
-import { SPACING } from '../../ui/theme';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../ui/theme';
 import { useOnboardingStep } from './use-onboarding-step';
 
 const BENEFITS = [
@@ -36,7 +36,13 @@ export function WelcomeScreen(): ReactElement {
         label={t('onboarding.welcome.restore')}
         onPress={() => navigation.navigate('FirstRestore')}
       />
-      <Text variant="caption" color="textSecondary" align="center" style={styles.disclaimer}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.disclaimer}
+      >
         {t('onboarding.welcome.disclaimer')}
       </Text>
     </>

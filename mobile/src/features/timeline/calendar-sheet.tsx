@@ -12,6 +12,7 @@ import { useToday } from '../../hooks/use-now';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { COMPACT_MAX_FONT_SCALE } from '../../ui/theme';
 import { DayButton } from './day-button';
 
 interface CalendarSheetProps {
@@ -59,7 +60,7 @@ export function CalendarSheet({ selectedDate, onSelect, onClose }: CalendarSheet
           tone="neutral"
           onPress={() => setMonth(shiftPeriod(month, -1))}
         />
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="title" align="center" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {formatDate(month.startDate, 'yearMonth')}
         </Text>
         <IconButton
@@ -73,7 +74,7 @@ export function CalendarSheet({ selectedDate, onSelect, onClose }: CalendarSheet
       <Row aria-hidden>
         {listDates(firstWeek).map((localDate) => (
           <Column key={localDate} flex={1} align="center">
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" allowFontScaling={false}>
               {formatDate(localDate, 'narrowWeekday')}
             </Text>
           </Column>

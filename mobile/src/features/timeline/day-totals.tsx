@@ -10,6 +10,7 @@ import { Card } from '../../ui/card';
 import { Column, EqualColumns } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 function DayTotal({
   metric,
@@ -20,8 +21,9 @@ function DayTotal({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const isLargeText = useIsLargeText();
   return (
-    <Column accessible align="center">
+    <Column accessible align="center" style={isLargeText && styles.fullWidthTotal}>
       <Text variant="caption" color="textSecondary">
         {t(`common.metrics.${metric}`)}
       </Text>
@@ -54,4 +56,12 @@ export function DayTotals({ summary }: { summary: DailySummary }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACING.md, paddingHorizontal: SPACING.xs },
+  fullWidthTotal: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.md,
+  },
+});

@@ -2,7 +2,7 @@ export const fields = {
   name: 'Name',
   nameError: 'Enter a name of 1 to {{max}} characters',
   foodPlaceholder: 'Type or search',
-  exercisePlaceholder: 'Walking, cycling, yoga…',
+  exercisePlaceholder: 'Walking, yoga…',
   rangeError: 'Enter {{subject}} from {{min}} to {{max}} {{unit}}',
   sex: 'Sex',
   sexError: 'Choose the one that fits your body best',

@@ -53,7 +53,7 @@ export const food = {
     typeCode: 'Type the number',
     useCamera: 'Use the camera',
     code: 'Barcode number',
-    codePlaceholder: 'The digits under the bars',
+    codePlaceholder: '8, 12 or 13 digits',
     codeError: 'Check the number against the 8, 12 or 13 digits under the bars',
     lookUp: 'Look up',
     lookingUp: 'Looking up…',

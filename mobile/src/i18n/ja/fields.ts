@@ -4,7 +4,7 @@ export const fields: typeof english = {
   name: '名前',
   nameError: '名前は1〜{{max}}文字で入力してください',
   foodPlaceholder: '食品名を入力・検索',
-  exercisePlaceholder: 'ウォーキング、ヨガなど',
+  exercisePlaceholder: 'ウォーキングなど',
   rangeError: '{{subject}}は{{min}}〜{{max}}{{unit}}の範囲で入力してください',
   sex: '性別',
   sexError: '体の特徴に近いほうを選んでください',

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import Pencil from 'lucide-react-native/icons/pencil';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +48,11 @@ export function MealSummaryRow({
               onPress={onRemove}
             />
           ) : (
-            <Icon icon={isLogged ? Check : Pencil} color={isLogged ? 'primary' : 'textSecondary'} size={18} />
+            <Icon
+              icon={isLogged ? Check : CircleDashed}
+              color={isLogged ? 'primary' : 'textSecondary'}
+              size={18}
+            />
           )}
         </View>
       }
