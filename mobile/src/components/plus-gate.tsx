@@ -3,8 +3,8 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasPlus } from '../hooks/use-account';
-import { Badge } from '../ui/badge';
 import { ListGroup, ListRow } from '../ui/list';
+import { PlusBadge } from './plus-badge';
 
 interface PlusGateProps {
   title: string;
@@ -22,7 +22,7 @@ export function PlusGate({ title, children }: PlusGateProps): ReactElement {
       <ListRow
         title={title}
         iconStyle={{ icon: Lock, color: 'plus' }}
-        value={<Badge label={t('common.plus')} tone="plus" />}
+        value={<PlusBadge />}
         accessibilityHint={t('analysis.lockHint')}
         onPress={() => navigation.navigate('Paywall')}
       />

@@ -18,7 +18,8 @@ const MIN_SCALE_KG = 0.3;
 export function WeeklyBalanceTable({ weeks }: { weeks: readonly WeeklyBalance[] }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatSignedNumber, formatWeightChange, weightUnit } = useFormatters();
-  const dateStyle = useIsLargeText() ? styles.dateLine : styles.dateColumn;
+  const isLargeText = useIsLargeText();
+  const dateStyle = isLargeText ? styles.dateLine : styles.dateColumn;
   const changesKg = weeks.flatMap(({ balance, weightChangeKg }) => [
     (balance?.total ?? 0) / KCAL_PER_KG,
     weightChangeKg ?? 0,
@@ -29,12 +30,16 @@ export function WeeklyBalanceTable({ weeks }: { weeks: readonly WeeklyBalance[] 
     <Column gap="sm" style={styles.table}>
       <Separator />
       <Row canWrap gap="md" align="flex-end">
-        <Column style={dateStyle}>
-          <Caption>{t('analysis.balanceAndWeight.week')}</Caption>
-        </Column>
+        {!isLargeText && (
+          <Column style={dateStyle}>
+            <Caption>{t('analysis.balanceAndWeight.week')}</Caption>
+          </Column>
+        )}
         {columnTitles.map((title) => (
-          <Column key={title} flex={1} align="center">
-            <Caption>{title}</Caption>
+          <Column key={title} flex={1}>
+            <Text variant="caption" color="textSecondary" align="center">
+              {title}
+            </Text>
           </Column>
         ))}
       </Row>

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import Sortable from 'react-native-sortables';
+import { PlusBadge } from '../../components/plus-badge';
 import { isPlusCard, type CardConfig } from '../../domain/card-configs';
-import { Badge } from '../../ui/badge';
 import { Icon } from '../../ui/icon';
-import { Row } from '../../ui/layout';
 import { ListGroupItem, ListRow } from '../../ui/list';
 import { usePlatformControls } from '../../ui/platform-controls';
 import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
@@ -41,11 +40,6 @@ export function EditCardRow({
     if (move) onMove(move.targetIndex);
   }
 
-  const plusBadge = (
-    <Row>
-      <Badge label={t('common.plus')} tone="plus" />
-    </Row>
-  );
   return (
     <ListGroupItem isFirst={index === 0} isLast={index === cardCount - 1}>
       <View style={styles.handleArea}>
@@ -66,7 +60,7 @@ export function EditCardRow({
         <ListRow
           title={title}
           iconStyle={iconStyle}
-          value={isPlusCard(config.cardId) ? plusBadge : undefined}
+          value={isPlusCard(config.cardId) ? <PlusBadge /> : undefined}
           control={<Switch label={title} isOn={config.isVisible} onChange={onVisibilityChange} />}
         />
       </View>

@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Badge } from '../../ui/badge';
+import { PlusBadge } from '../../components/plus-badge';
 import type { IconStyle } from '../../ui/icon';
-import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 
 interface LockedRowProps {
@@ -16,7 +13,6 @@ interface LockedRowProps {
 
 /** A menu row for a Plus feature on the free plan. */
 export function LockedRow({ onPress, ...rowProps }: LockedRowProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
 
   function openPaywall(): void {
@@ -24,10 +20,5 @@ export function LockedRow({ onPress, ...rowProps }: LockedRowProps): ReactElemen
     navigation.navigate('Paywall');
   }
 
-  const badge = (
-    <Row>
-      <Badge icon={Lock} label={t('common.plus')} tone="plus" />
-    </Row>
-  );
-  return <ListRow {...rowProps} value={badge} onPress={openPaywall} />;
+  return <ListRow {...rowProps} value={<PlusBadge hasLock />} onPress={openPaywall} />;
 }

@@ -41,7 +41,7 @@ export const analysis = {
   },
   outlook: {
     monthParts: { early: 'Early {{month}}', middle: 'Mid-{{month}}', late: 'Late {{month}}' },
-    atTarget: 'at {{weight}}',
+    atTarget: 'at\u00A0{{weight}}',
     atCurrentPace: 'At this pace',
     window: 'Likely range: {{first}} – {{last}}',
     openWindow: '{{first}} at the soonest, but it could take much longer.',
@@ -50,7 +50,7 @@ export const analysis = {
       reached: 'Your weight trend has reached your target of {{weight}}.',
       distant: 'You’re heading toward {{weight}}, but at this pace you wouldn’t get there within two years.',
       steady: 'Your weight is holding steady, so you’re not getting closer to {{weight}} for now.',
-      diverging: 'At this pace you’re moving away from your target of {{weight}}.',
+      diverging: 'You’re moving away from your target of {{weight}}.',
     },
     projection: 'Outlook',
     interval: 'Likely {{lower}} to {{upper}}',

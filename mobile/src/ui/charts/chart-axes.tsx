@@ -5,6 +5,7 @@ import { Line } from 'react-native-svg';
 import { Text } from '../text';
 import { applyOpacity, RADIUS } from '../theme';
 import { useColors } from '../theme-context';
+import { useIsNarrowScreen } from '../use-is-narrow-screen';
 import type { ChartLayout, XAxis } from './chart-types';
 import { MAX_AXIS_FONT_SCALE } from './use-chart-layout';
 
@@ -16,17 +17,13 @@ const MAX_X_LABEL_OVERHANG = 32;
 interface AxisLabelProps {
   text: string;
   style: ViewStyle;
+  maxFontScale?: number;
 }
 
-function AxisLabel({ text, style }: AxisLabelProps): ReactElement {
+function AxisLabel({ text, style, maxFontScale = MAX_AXIS_FONT_SCALE }: AxisLabelProps): ReactElement {
   return (
     <View style={[styles.label, style]}>
-      <Text
-        variant="caption"
-        color="textSecondary"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
-      >
+      <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
         {text}
       </Text>
     </View>
@@ -71,11 +68,20 @@ export function XAxisLabels({
   layout: ChartLayout;
   labels: XAxis['labels'];
 }): ReactElement {
+  // On a narrow screen, enlarged weekday and meal labels would overlap.
+  const maxFontScale = useIsNarrowScreen() ? 1 : MAX_AXIS_FONT_SCALE;
   return (
     <View style={styles.xAxis}>
       {labels.map(({ x, text }) => {
         const left = clamp(layout.scaleX(x) - X_LABEL_WIDTH / 2, -MAX_X_LABEL_OVERHANG, layout.width);
-        return <AxisLabel key={x} text={text} style={{ left, bottom: 0, width: X_LABEL_WIDTH }} />;
+        return (
+          <AxisLabel
+            key={x}
+            text={text}
+            maxFontScale={maxFontScale}
+            style={{ left, bottom: 0, width: X_LABEL_WIDTH }}
+          />
+        );
       })}
     </View>
   );

@@ -57,7 +57,7 @@ describe('the weight outlook', () => {
   it.each([
     [-0.5, 'Late March at 66.0 kg'],
     [0, 'Your weight is holding steady, so you’re not getting closer to 66.0 kg for now.'],
-    [0.3, 'At this pace you’re moving away from your target of 66.0 kg.'],
+    [0.3, 'You’re moving away from your target of 66.0 kg.'],
   ])('at %d kg a week says "%s"', async (kgPerWeek, expectedText) => {
     await openPlusCard('weightOutlook', buildSteadyHistory({ kgPerWeek }));
 
