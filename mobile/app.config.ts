@@ -41,6 +41,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
       backgroundColor: COLORS.light.surface,
     },
+    // Auto Backup would upload the widget and reminder texts, which are unencrypted shared preferences.
+    allowBackup: false,
     permissions: HEALTH_ANDROID_PERMISSIONS,
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },

@@ -76,6 +76,7 @@ export async function verifyAndroidProject(projectDirectory: string): Promise<vo
   for (const name of ADVERTISING_ID_PERMISSIONS)
     assert.ok(removedNames.includes(name), `${appManifestPath} must remove the permission ${name}`);
 
+  assertFileMatches(appManifestPath, /android:allowBackup="false"/);
   assertFileMatches(appManifestPath, /<receiver android:name="\.BalanceWidgetProvider"/);
   assertFileMatches(path.join(androidDirectory, 'gradle.properties'), /^expo\.sqlite\.useSQLCipher=true$/m);
   assertFileMatches(
