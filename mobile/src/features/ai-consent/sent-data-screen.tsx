@@ -14,6 +14,7 @@ import { Column } from '../../ui/layout';
 import { Footnote } from '../../ui/list';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
+import { COMPACT_MAX_FONT_SCALE } from '../../ui/theme';
 import { SummarySection } from './summary-section';
 
 type SentDataParams =
@@ -30,7 +31,13 @@ function JsonCard({ value }: { value: object }): ReactElement {
     <Card>
       <Column>
         {lineGroups.map((lines, index) => (
-          <Text key={index} variant="label" weight="regular" isTabular>
+          <Text
+            key={index}
+            variant="label"
+            weight="regular"
+            isTabular
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {lines.join('\n')}
           </Text>
         ))}

@@ -10,7 +10,6 @@ import type { EstimateDraft } from '../../database/estimate-drafts';
 import { usePickPhoto } from '../../hooks/use-pick-photo';
 import { useSettings } from '../../hooks/use-settings';
 import type { PhotoResult, PhotoSource } from '../../services/photo-picker';
-import { Row } from '../../ui/layout';
 import { useIsLargeText } from '../../ui/use-is-large-text';
 import { AllowanceBadge } from './allowance-badge';
 import { CommentEditor } from './comment-editor';
@@ -105,12 +104,8 @@ export function AiEstimateScreen({ route }: StaticScreenProps<AiEstimateParams>)
         />
       }
     >
-      {isLargeText && (
-        <Row>
-          <AllowanceBadge />
-        </Row>
-      )}
       <SubjectEditor
+        trailing={isLargeText && <AllowanceBadge />}
         description={description}
         photoBase64={photoBase64}
         onChange={changeSubject}

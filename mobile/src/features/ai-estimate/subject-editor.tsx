@@ -2,7 +2,7 @@ import { MAX_DESCRIPTION_LENGTH } from '@calorie-balance/contracts/estimates';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { PromptInput } from '../../components/ai/prompt-input';
@@ -18,6 +18,8 @@ interface SubjectEditorProps {
   onChange: (description: string, photoBase64: string | undefined) => void;
   onSubmit: () => void;
   onPickPhoto: (source: PhotoSource) => void;
+  /** Rendered after the photo buttons. */
+  trailing: ReactNode;
 }
 
 export function SubjectEditor({
@@ -26,12 +28,18 @@ export function SubjectEditor({
   onChange,
   onSubmit,
   onPickPhoto,
+  trailing,
 }: SubjectEditorProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   return (
     <>
-      <Row gap="sm" align="flex-start" canWrap={isLargeText}>
+      <Row
+        gap="sm"
+        align={isLargeText ? 'center' : 'flex-start'}
+        justify="space-between"
+        canWrap={isLargeText}
+      >
         <Column flex={1} style={isLargeText && styles.fullWidth}>
           <PromptInput
             label={t('ai.meal.description')}
@@ -51,6 +59,7 @@ export function SubjectEditor({
             onPress={() => onPickPhoto('library')}
           />
         </Row>
+        {trailing}
       </Row>
       {photoBase64 !== undefined && (
         <View>

@@ -48,7 +48,7 @@ it('offers no second trial after a lapse', async () => {
 
 it.each([
   ['pending', 'Waiting for approval'],
-  ['cancelled', 'Cancelled. You weren’t charged.'],
+  ['cancelled', 'Cancelled. No charge.'],
   ['failed', 'The purchase didn’t go through'],
 ] as const)('explains a %s purchase', async (purchase, expectedText) => {
   await openPaywall({ purchase });

@@ -47,7 +47,7 @@ export function PlusOffer(): ReactElement {
   const isLargeText = useIsLargeText();
   const [period, setPeriod] = useState<BillingPeriod>('yearly');
 
-  const footer = (
+  const footer = (catalog.status === 'available' || !isLargeText) && (
     <>
       {catalog.status === 'available' && (
         <SubscribeButton period={period} subscription={catalog.subscriptions[period]} checkout={checkout} />
@@ -62,12 +62,14 @@ export function PlusOffer(): ReactElement {
         {t('plus.paywall.title')}
       </Text>
       <OfferIntroduction />
-      <BenefitList />
+      {!isLargeText && <BenefitList />}
       {catalog.status === 'available' ? (
         <PeriodOptions subscriptions={catalog.subscriptions} selectedPeriod={period} onSelect={setPeriod} />
       ) : (
         <CatalogPlaceholder status={catalog.status} onRetry={reloadCatalog} />
       )}
+      {/* With large text the benefits would push the prices, or the store's problem, out of view. */}
+      {isLargeText && <BenefitList />}
       {isLargeText && <StoreLinks checkout={checkout} />}
       {checkout.problemSheet}
     </SheetScreen>

@@ -55,7 +55,7 @@ it('keeps the outdated summary visible', async () => {
 
   await addMeal('Banana', '93');
 
-  await screen.findByText('Your records have changed since this summary.');
+  await screen.findByText('Your records have changed since then.');
   expect(screen.getByText(SUMMARY_TEXT)).toBeOnTheScreen();
 });
 

@@ -60,8 +60,8 @@ export const privacyPolicy = {
       body: 'The free plan shows non-personalized ads from Google AdMob. Google receives your IP address, device information and ad interactions to deliver and count ads and to prevent fraud. It receives none of your records.',
     },
     crashes: {
-      title: 'Error reports',
-      body: 'Error reports go to Sentry with records, food names and health values removed. You choose in Settings whether they are sent.',
+      title: 'Crash reports',
+      body: 'Crash reports go to Sentry with records, food names and health values removed. You choose in Settings whether they are sent.',
     },
     deletion: {
       title: 'Deleting your data',

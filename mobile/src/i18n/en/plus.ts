@@ -46,7 +46,7 @@ export const plus = {
     },
   },
   outcomes: {
-    cancelled: 'Cancelled. You weren’t charged.',
+    cancelled: 'Cancelled. No charge.',
     restored: 'Purchases restored',
     dismiss: 'OK',
     pointsAdded: '{{pointCount}} points added',
@@ -62,7 +62,7 @@ export const plus = {
     unconfirmed: {
       title: 'Your purchase is safe',
       message:
-        'The store has it, but we couldn’t confirm it yet. The app tries again each time you open it, so don’t buy it again.',
+        'We couldn’t confirm it yet. The app tries again each time you open it, so don’t buy it again.',
     },
     rejected: {
       title: 'Couldn’t verify the purchase',

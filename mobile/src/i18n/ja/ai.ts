@@ -20,7 +20,7 @@ export const ai: typeof english = {
     points_other: '残り{{count}}ポイント',
   },
   limit: {
-    title: '今日のAI利用（{{dailyCount}}回）を使い切りました',
+    title: '今日のAI（{{dailyCount}}回）を使い切りました',
     resetAtMidnight: '0時になると、また{{dailyCount}}回使えます。',
     resetAtTime: '{{time}}になると、また{{dailyCount}}回使えます。',
     seePlus: 'Plusを見る',
@@ -29,7 +29,7 @@ export const ai: typeof english = {
   failures: {
     unreachable: {
       title: 'サーバーに接続できません',
-      message: '通信環境を確認して、もう一度お試しください。',
+      message: '通信環境を確認してください。',
     },
     timeout: { title: '時間内に応答がありませんでした', message: '利用回数は減っていません。' },
     cancelled: { title: 'キャンセルしました', message: 'いつでも送り直せます。' },
@@ -61,7 +61,7 @@ export const ai: typeof english = {
     runAgain: '推定し直す',
     accept: 'この推定を使う',
     introTitle: '料理名か写真から推定します',
-    introMessage: 'カロリー・PFC・食塩相当量がわかります。量やお店の名前も入れると、より正確になります。',
+    introMessage: 'カロリー・PFC・食塩相当量がわかります。量やお店の名前があると、より正確です。',
     examplesTitle: '入力例',
     examples: {
       beefBowl: '牛丼（卵のせ）',
@@ -91,7 +91,7 @@ export const ai: typeof english = {
     },
     photoUnreadable: {
       title: '写真を読み込めませんでした',
-      message: '別の写真を選ぶか、料理名を入力してください。',
+      message: '別の写真か料理名でお試しください。',
     },
   },
   exercise: {
@@ -102,26 +102,26 @@ export const ai: typeof english = {
     intro: 'このレポートの注目点と、次に試せることをまとめます。',
     run: 'AIでまとめる',
     runAgain: 'まとめ直す',
-    outdated: 'このまとめの作成後に、記録が更新されました。',
+    outdated: '作成後に記録が更新されました。',
     pending: 'まとめています…',
     ask: 'この内容を相談する',
   },
   consent: {
     title: 'AI機能',
     heading: 'AIを使う前に',
-    intro: 'AI機能を使うときだけ、次の内容を当アプリのサーバー経由で2社のAIに送信します。',
+    intro: 'AI機能を使うときだけ、次の内容を本アプリのサーバー経由で2社のAIに送信します。',
     estimates: {
       title: '推定とレポートのまとめ',
       provider: 'OpenAI',
       message: '入力した料理名・写真・コメント。運動は名前・時間・体重。レポートは期間中の日別合計と目標。',
     },
     ask: {
-      title: 'AIに相談',
+      title: 'AI相談',
       provider: 'Anthropic',
       message: 'メッセージと目標、直近{{dayCount}}日間と添付したレポートの日別合計。',
     },
     totals: '日別合計とは、カロリー・栄養素・体重・歩数・睡眠・水分の値です。料理名は含みません。',
-    storage: '当アプリのサーバーは利用回数を数えます。文章・写真・健康データは保存しません。',
+    storage: '本アプリのサーバーは利用回数を記録します。文章・写真・健康に関する数値は保存しません。',
     search: 'Plusでは、入力した言葉を使ってAIがWeb検索を行うことがあります。',
     withdrawal: '同意は設定からいつでも取り消せます。',
     agree: '同意して続ける',

@@ -1,7 +1,7 @@
 import type { ask as english } from '../en/ask';
 
 export const ask: typeof english = {
-  title: 'AIに相談',
+  title: 'AI相談',
   newThread: '新しい相談',
   introTitle: '記録について相談しましょう',
   introMessage: '最近の食事・活動・体重をもとにお答えします。',

@@ -62,8 +62,8 @@ export const privacyPolicy: typeof englishPrivacyPolicy = {
       body: '無料プランでは、Google AdMobのパーソナライズされていない広告を表示します。広告の配信・計測と不正防止のため、IPアドレス、端末情報、広告の操作がGoogleに送信されます。記録は送信されません。',
     },
     crashes: {
-      title: 'エラーレポート',
-      body: 'エラーレポートは、記録、食品名、健康に関する数値を取り除いてSentryに送信します。送信するかどうかは設定で選べます。',
+      title: 'クラッシュレポート',
+      body: 'クラッシュレポートは、記録、食品名、健康に関する数値を取り除いてSentryに送信します。送信するかどうかは設定で選べます。',
     },
     deletion: {
       title: 'データの削除',

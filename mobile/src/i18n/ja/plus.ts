@@ -33,7 +33,7 @@ export const plus: typeof english = {
   periods: { yearly: '年額プラン', monthly: '月額プラン' },
   store: {
     loading: '価格を読み込んでいます',
-    offline: { title: '接続が必要です', message: 'インターネットにつながると、価格が表示されます。' },
+    offline: { title: '接続が必要です', message: 'オンラインになると価格が表示されます。' },
     unavailable: {
       title: 'ストアに接続できません',
       message: 'アプリストアにサインインしているか確認して、もう一度お試しください。',
@@ -108,7 +108,7 @@ export const plus: typeof english = {
     title: 'AIの残り回数',
     remainingUnit: '/ {{allowance}}回（今日）',
     summary: '今日のAIは残り{{remainingCount}}/{{allowance}}回',
-    explanation: '推定・まとめ・相談で共通の回数です。毎日リセットされます。',
+    explanation: 'すべてのAI機能で共通。毎日リセットされます。',
   },
   points: {
     title: '保有ポイント',
