@@ -9,10 +9,12 @@ import { TextButton } from '../../ui/button';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 
 /** Names the first of `metrics` that cannot be read, below the card that shows its substitute or last value. */
 export function HealthSyncNote({ metrics }: { metrics: HealthMetric[] }): ReactElement | null {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatRelativeTime } = useRelativeDates();
   const { getDenialText, openHealthSettings } = useHealthAccess();
   const unsyncedState = useHealthSyncStates().find(
@@ -34,7 +36,7 @@ export function HealthSyncNote({ metrics }: { metrics: HealthMetric[] }): ReactE
   if (!unsyncedState) return null;
   return (
     <Row justify="space-between" canWrap style={styles.note}>
-      <Text variant="label" weight="regular" color="textSecondary">
+      <Text variant="label" weight="regular" color="textSecondary" style={!isLargeText && styles.inlineText}>
         {describeState(unsyncedState)}
       </Text>
       <TextButton isInline label={t('common.openSettings')} onPress={openHealthSettings} />
@@ -42,4 +44,7 @@ export function HealthSyncNote({ metrics }: { metrics: HealthMetric[] }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ note: { columnGap: SPACING.md, paddingHorizontal: 6 } });
+const styles = StyleSheet.create({
+  note: { columnGap: SPACING.md, paddingHorizontal: 6 },
+  inlineText: { flex: 1 },
+});
