@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { OverlayHost } from '../../ui/overlay';
 import { Text } from '../../ui/text';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme';
 import { useColors } from '../../ui/theme-context';
+import { useBackPress } from '../../ui/use-back-press';
 import { RestoreFlow } from './restore-flow';
 import { useAnnounceReplacement } from './use-announce-replacement';
 
@@ -30,7 +31,7 @@ export function RecoveryRestoreScreen({ onRestored, onClose }: RecoveryRestoreSc
   const services = useServices();
   const reportFailure = useReportFailure();
   const announceReplacement = useAnnounceReplacement();
-  useEffect(() => services.controls.interceptBackPress(onClose), [services, onClose]);
+  useBackPress(onClose);
 
   async function writeBackup(contents: BackupContents): Promise<void> {
     try {
