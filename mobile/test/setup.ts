@@ -1,4 +1,9 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+// The preset's own window is 750 points wide at twice the text size.
+const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_DIMENSIONS, screen: PHONE_DIMENSIONS });
 
 configure({ asyncUtilTimeout: 10_000 });
 
