@@ -76,6 +76,7 @@ export const BROWSER_CONTROLS: PlatformControls = {
   Switch: DrawnSwitch,
   DateTimeField: HtmlDateTimeField,
   playHaptic: noop,
+  isScreenReaderEnabled: async () => false,
   interceptBackPress: () => noop,
 };
 

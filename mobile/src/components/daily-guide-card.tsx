@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TodayOverview } from '../database/today-overview';
+import { getMinuteOfDay } from '../domain/local-date';
 import { useFormatters } from '../hooks/use-formatters';
+import { useNow } from '../hooks/use-now';
 import { useSettings } from '../hooks/use-settings';
 import { Row } from '../ui/layout';
 import { ListGroup, ListRow } from '../ui/list';
@@ -26,6 +28,7 @@ function NextMealRow({
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { mealTimes } = useSettings();
+  const minuteOfDay = getMinuteOfDay(useNow());
   const [nextMeal] = mealBudgets;
   if (!nextMeal) {
     const subtitle = t(remainingKcal > 0 ? 'home.guide.snackAvailable' : 'home.guide.nothingLeft');
@@ -43,7 +46,9 @@ function NextMealRow({
     <ListRow
       iconStyle={SLOT_STYLES[slot]}
       title={t(`common.slots.${slot}`)}
-      subtitle={t('home.guide.nextMeal', { time: formatTime(mealTimes[slot]) })}
+      subtitle={t(minuteOfDay > mealTimes[slot] ? 'home.guide.overdueMeal' : 'home.guide.nextMeal', {
+        time: formatTime(mealTimes[slot]),
+      })}
       value={<KcalText kcal={kcal} />}
     />
   );

@@ -27,6 +27,7 @@ export interface PlatformControls {
   SheetFrame: ComponentType<PropsWithChildren>;
   Switch: ComponentType<SwitchProps>;
   DateTimeField: ComponentType<DateTimeFieldProps>;
+  isScreenReaderEnabled: () => Promise<boolean>;
   playHaptic: (kind: HapticKind) => void;
   /** Takes over Android's back button until the returned function is called. */
   interceptBackPress: (listener: () => void) => () => void;

@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { TextButton } from './button';
 import { Icon } from './icon';
+import { usePlatformControls } from './platform-controls';
 import { ScreenFocusContext } from './screen-focus';
 import { Text } from './text';
 import { ANIMATION_DURATION_MS, COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from './theme';
@@ -19,19 +20,24 @@ interface Toast {
 type SetToast = (toast: Toast | null) => void;
 
 const TOAST_DURATION_MS = 6000;
+/** Reaching Undo with a screen reader takes several swipes. */
+const SCREEN_READER_TOAST_DURATION_MS = 30_000;
 
 const ToastContext = createContext<Toast | null>(null);
 const SetToastContext = createContext<SetToast | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const { isScreenReaderEnabled } = usePlatformControls();
   const [toast, setToast] = useState<Toast | null>(null);
 
   useEffect(() => {
     if (toast === null) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [toast]);
+    const pendingTimeoutId = isScreenReaderEnabled().then((isEnabled) =>
+      setTimeout(() => setToast(null), isEnabled ? SCREEN_READER_TOAST_DURATION_MS : TOAST_DURATION_MS),
+    );
+    return () => void pendingTimeoutId.then(clearTimeout);
+  }, [toast, isScreenReaderEnabled]);
 
   return (
     <SetToastContext value={setToast}>

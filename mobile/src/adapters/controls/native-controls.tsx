@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { BackHandler, Platform, Switch, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, Switch, View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../ui/layout';
 import type { HapticKind, PlatformControls, SwitchProps } from '../../ui/platform-controls';
@@ -60,6 +60,7 @@ export function createNativeControls(): PlatformControls {
     DateTimeField: NativeDateTimeField,
     // The promise rejects on a device without a vibrator.
     playHaptic: (kind) => void HAPTICS[kind]().catch(noop),
+    isScreenReaderEnabled: () => AccessibilityInfo.isScreenReaderEnabled(),
     interceptBackPress,
   };
 }

@@ -22,11 +22,11 @@ export interface EntrySaving {
   discardSheet: ReactElement | null;
 }
 
-/** A segment has unsaved input if its `mainField` was changed. */
+/** A segment has unsaved input if one of its `mainFields` was changed. A name alone is only a search. */
 const SEGMENTS = {
-  meal: { mainField: 'mealKcal', clearFields: clearMealFields },
-  exercise: { mainField: 'exerciseKcal', clearFields: clearExerciseFields },
-  weight: { mainField: 'weight', clearFields: clearWeightFields },
+  meal: { mainFields: ['mealKcal'], clearFields: clearMealFields },
+  exercise: { mainFields: ['exerciseKcal', 'durationMinutes'], clearFields: clearExerciseFields },
+  weight: { mainFields: ['weight', 'bodyFatPercent'], clearFields: clearWeightFields },
 } as const;
 
 /** The ways in which Add Entry writes its form. Saving closes the sheet, unless another segment has input. */
@@ -48,8 +48,8 @@ export function useEntrySaving(
   });
 
   function hasUnsavedInput(segmentKind: EntryKind): boolean {
-    const { mainField } = SEGMENTS[segmentKind];
-    return form.getValues(mainField) !== form.formState.defaultValues?.[mainField];
+    const { mainFields } = SEGMENTS[segmentKind];
+    return mainFields.some((name) => form.getValues(name) !== form.formState.defaultValues?.[name]);
   }
 
   /** Resolves to true if the sheet can close. */

@@ -20,6 +20,7 @@ export const home = {
     title: 'Left today',
     overGoal: 'kcal over goal',
     nextMeal: 'Next meal, at {{time}}',
+    overdueMeal: 'Planned for {{time}}',
     mealsLogged: 'Today’s meals are logged',
     snackAvailable: 'Still available for a snack',
     nothingLeft: 'Tomorrow starts fresh',
