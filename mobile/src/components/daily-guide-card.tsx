@@ -35,7 +35,7 @@ function NextMealRow({
     return (
       <ListRow
         iconStyle={SLOT_STYLES.snack}
-        title={t('home.guide.mealsLogged')}
+        title={t('home.guide.restOfDay')}
         subtitle={subtitle}
         value={<KcalText kcal={Math.max(0, remainingKcal)} />}
       />

@@ -21,7 +21,7 @@ export const home = {
     overGoal: 'kcal over goal',
     nextMeal: 'Next meal, at {{time}}',
     overdueMeal: 'Planned for {{time}}',
-    mealsLogged: 'Today’s meals are logged',
+    restOfDay: 'Rest of the day',
     snackAvailable: 'Still available for a snack',
     nothingLeft: 'Tomorrow starts fresh',
     activity: 'Activity',

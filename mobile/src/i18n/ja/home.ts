@@ -23,7 +23,7 @@ export const home: typeof english = {
     overGoal: 'kcal 目標より多め',
     nextMeal: '次の食事 {{time}}',
     overdueMeal: '未記録（{{time}}の予定）',
-    mealsLogged: '今日の食事は記録済みです',
+    restOfDay: 'このあと',
     snackAvailable: '間食に使える分',
     nothingLeft: '明日はまた新しい1日です',
     activity: '運動',
