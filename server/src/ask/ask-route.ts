@@ -10,6 +10,7 @@ import type { FastifyInstance } from 'fastify';
 import type { AiRequestRunner } from '../ai/ai-request-runner';
 import type { AskProvider } from '../ai/providers';
 import { ApiError } from '../http/api-error';
+import { compileSummaryValidator } from '../http/summary-validator';
 import { BODY_LIMIT_BYTES } from '../limits/limits';
 
 function validateMessages(messages: ChatMessage[]): void {
@@ -30,6 +31,7 @@ export function registerAskRoute(
     API_PATHS.ask,
     {
       bodyLimit: BODY_LIMIT_BYTES.ask,
+      validatorCompiler: compileSummaryValidator,
       schema: { body: askRequestSchema, response: { 200: answerResponseSchema } },
     },
     (request, reply) => {

@@ -18,6 +18,7 @@ import { API_PATHS } from '@calorie-balance/contracts/routes';
 import type { FastifyInstance } from 'fastify';
 import type { AiRequestRunner } from '../ai/ai-request-runner';
 import type { EstimateProvider } from '../ai/providers';
+import { compileSummaryValidator } from '../http/summary-validator';
 import { BODY_LIMIT_BYTES } from '../limits/limits';
 
 export function registerEstimateRoutes(
@@ -42,7 +43,10 @@ export function registerEstimateRoutes(
 
   server.post<{ Body: ReportRequest; Reply: AnswerResponse }>(
     API_PATHS.report,
-    { schema: { body: reportRequestSchema, response: { 200: answerResponseSchema } } },
+    {
+      validatorCompiler: compileSummaryValidator,
+      schema: { body: reportRequestSchema, response: { 200: answerResponseSchema } },
+    },
     (request, reply) => runAiRequest(request.body, reply, provider.generateReport),
   );
 }

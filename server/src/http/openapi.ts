@@ -3,17 +3,18 @@ import swagger from '@fastify/swagger';
 import { mapValues } from 'es-toolkit';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import Joi from 'joi';
+import { convertToJsonSchema } from './json-schema';
 
-function convertToJsonSchema(schema: unknown): unknown {
-  return Joi.isSchema(schema) ? schema['~standard'].jsonSchema.input({ target: 'draft-2020-12' }) : schema;
+function convertJoiSchema(schema: unknown): unknown {
+  return Joi.isSchema(schema) ? convertToJsonSchema(schema) : schema;
 }
 
 function convertRouteSchema(schema: FastifySchema): FastifySchema {
   const responses = Object.assign({ default: errorResponseSchema }, schema.response);
   return {
     ...schema,
-    body: convertToJsonSchema(schema.body),
-    response: mapValues(responses, convertToJsonSchema),
+    body: convertJoiSchema(schema.body),
+    response: mapValues(responses, convertJoiSchema),
   };
 }
 
