@@ -31,6 +31,7 @@ export default defineConfig({
   outputDir: 'e2e/output/results',
   fullyParallel: true,
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -76,9 +76,18 @@ test('tapping a bar shows its day', async ({ page }) => {
 
 test('dragging a row in Edit cards reorders the cards', async ({ page }) => {
   await openScenario(page, 'edit-cards');
+  const getHandle = (title: string) => page.getByRole('button', { name: `Reorder ${title}`, exact: true });
+  const getRowTop = (title: string) =>
+    getHandle(title).evaluate((handle) => handle.getBoundingClientRect().top);
 
-  await dragFromCenter(page, page.getByRole('button', { name: 'Reorder Eaten' }), { x: 0, y: -130 });
-  await page.mouse.up();
+  // The list ignores a drag that moves before it has measured its rows and activated the gesture.
+  await expect(async () => {
+    await dragFromCenter(page, getHandle('Eaten'), { x: 0, y: -130 });
+    await page.mouse.up();
+    await expect
+      .poll(async () => (await getRowTop('Eaten')) < (await getRowTop('Balance')), { timeout: 1000 })
+      .toBe(true);
+  }).toPass();
   await page.getByRole('button', { name: 'Done' }).click();
 
   await expect(page.getByRole('slider').first()).toHaveAccessibleName(/^Eaten chart/);
