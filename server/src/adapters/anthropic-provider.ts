@@ -62,7 +62,7 @@ export function createAnthropicProvider(client: Anthropic, model: string): AskPr
       metadata: { user_id: accountHash },
       ...(canSearchWeb && { tools: [WEB_SEARCH_TOOL] }),
     };
-    return client.messages.create(body, { signal, maxRetries: 0 }).catch((error: unknown) => {
+    return client.messages.create(body, { signal }).catch((error: unknown) => {
       throw new ApiError('provider_unavailable', 'The Anthropic request failed', { cause: error });
     });
   }

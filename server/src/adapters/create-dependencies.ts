@@ -6,6 +6,7 @@ import { openDatabase } from '../database/database';
 import type { ServerDependencies } from '../dependencies';
 import { DEFAULT_LIMITS } from '../limits/limits';
 import type { Settings } from '../settings';
+import { AI_SDK_OPTIONS } from './ai-sdk-options';
 import { createAnthropicProvider } from './anthropic-provider';
 import { createAppStoreClient } from './app-store-client';
 import { createGooglePlayClient } from './google-play-client';
@@ -43,9 +44,8 @@ function createStores(settings: Settings): ServerDependencies['stores'] {
 }
 
 export function createDependencies(settings: Settings): ServerDependencies {
-  // At the debug level, which an environment variable can select, both SDKs log request bodies.
-  const openAi = new OpenAI({ apiKey: settings.OPENAI_API_KEY, logLevel: 'off' });
-  const anthropic = new Anthropic({ apiKey: settings.ANTHROPIC_API_KEY, logLevel: 'off' });
+  const openAi = new OpenAI({ ...AI_SDK_OPTIONS, apiKey: settings.OPENAI_API_KEY });
+  const anthropic = new Anthropic({ ...AI_SDK_OPTIONS, apiKey: settings.ANTHROPIC_API_KEY });
   return {
     database: openDatabase(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE),
     estimateProvider: createOpenAiProvider(openAi, settings.OPENAI_MODEL),

@@ -57,11 +57,9 @@ export function createOpenAiProvider(client: OpenAI, model: string): EstimatePro
       max_output_tokens: MAX_OUTPUT_TOKENS,
       safety_identifier: accountHash,
     };
-    const response = await client.responses
-      .create(body, { signal, maxRetries: 0 })
-      .catch((error: unknown) => {
-        throw new ApiError('provider_unavailable', 'The OpenAI request failed', { cause: error });
-      });
+    const response = await client.responses.create(body, { signal }).catch((error: unknown) => {
+      throw new ApiError('provider_unavailable', 'The OpenAI request failed', { cause: error });
+    });
     return parseOpenAiResponse(response, failureCodes);
   }
 

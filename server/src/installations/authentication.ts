@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { memoize } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
 import { resetDailyUsage, type Account } from '../allowance/accounts';
+import { createBatcher } from '../database/create-batcher';
 import type { Database } from '../database/database';
 import { accounts, installations } from '../database/schema';
 import type { ServerDependencies } from '../dependencies';
@@ -22,14 +23,18 @@ declare module 'fastify' {
   }
 }
 
-const prepareInstallationQuery = memoize((database: Database) =>
-  database
-    .select({ id: installations.id, account: accounts })
+const getInstallationFinder = memoize((database: Database) => {
+  const query = database
+    .select({ id: installations.id, tokenHash: installations.tokenHash, account: accounts })
     .from(installations)
     .innerJoin(accounts, eq(accounts.id, installations.accountId))
-    .where(eq(installations.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('select_installation'),
-);
+    .where(sql`${installations.tokenHash} = ANY(${sql.placeholder('tokenHashes')})`)
+    .prepare('select_installations');
+  return createBatcher(async (tokenHashes: readonly string[]) => {
+    const rows = await query.execute({ tokenHashes });
+    return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+  });
+});
 
 /** Loads the installation of `token`, and resets its daily usage if midnight has passed. */
 export async function loadInstallation(
@@ -37,9 +42,10 @@ export async function loadInstallation(
   token: string,
   now: number,
 ): Promise<Installation> {
-  const [row] = await prepareInstallationQuery(database).execute({ tokenHash: calculateSha256(token) });
+  const findInstallation = getInstallationFinder(database);
+  const row = await findInstallation(calculateSha256(token));
   if (!row) throw new ApiError('unauthorized', 'The bearer token belongs to no installation');
-  if (now < row.account.resetsAt) return { ...row, token };
+  if (now < row.account.resetsAt) return { id: row.id, token, account: row.account };
   await resetDailyUsage(database, row.account, now);
   return loadInstallation(database, token, now);
 }

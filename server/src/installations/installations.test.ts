@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { API_PATHS } from '@calorie-balance/contracts/routes';
 import { expect, it } from 'vitest';
+import { START_TIME } from '../../test/builders';
 import { dumpTables, setUpTestDatabase } from '../../test/test-database';
 import { createTestClient, startServerWithClient, startTestServer } from '../../test/test-server';
+import { loadInstallation } from './authentication';
 
 const databaseUrl = setUpTestDatabase();
 const REGISTRATION = { installationId: randomUUID(), timeZone: 'Asia/Tokyo' };
@@ -37,6 +39,24 @@ it.each(['GMT+9', 'Asia/Tokyo\0'])('uses UTC for the unknown time zone %j', asyn
   const client = await server.registerClient(timeZone);
 
   expect((await client.getUsage()).resetsAt).toBe(Date.parse('2026-06-02T00:00Z'));
+});
+
+it('gives each token of one batch its own result', async () => {
+  const server = await startTestServer(databaseUrl);
+  const tokyoClient = await server.registerClient('Asia/Tokyo');
+  const parisClient = await server.registerClient('Europe/Paris');
+  const tokens = [parisClient.token, 'unknown', tokyoClient.token, parisClient.token];
+
+  const results = await Promise.allSettled(
+    tokens.map((token) => loadInstallation(server.database, token, START_TIME)),
+  );
+
+  expect(results).toMatchObject([
+    { value: { account: { timeZone: 'Europe/Paris' } } },
+    { reason: { code: 'unauthorized' } },
+    { value: { account: { timeZone: 'Asia/Tokyo' } } },
+    { value: { account: { timeZone: 'Europe/Paris' } } },
+  ]);
 });
 
 it('rejects an unknown token', async () => {

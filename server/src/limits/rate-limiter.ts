@@ -1,6 +1,8 @@
 import type { ErrorCode } from '@calorie-balance/contracts/errors';
 import { getTableName } from 'drizzle-orm';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { uniq } from 'es-toolkit';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { createBatcher } from '../database/create-batcher';
 import type { Database } from '../database/database';
 import { rateLimits } from '../database/schema';
 import { ApiError } from '../http/api-error';
@@ -34,12 +36,32 @@ export function createRateLimiter(
     duration: WINDOW_SECONDS[window],
   });
 
+  /** Adds `eventCount` to the counter of `key`, and returns its previous value. */
+  async function incrementCounter(key: string, eventCount: number): Promise<number> {
+    // Unlike `consume`, `penalty` also resolves past the limit.
+    const { consumedPoints } = await limiter.penalty(key, eventCount);
+    return consumedPoints - eventCount;
+  }
+
+  // Concurrent events of one key share a write. Each receives the count that its own write would return.
+  const countEvent = createBatcher(async (keys: readonly string[]) => {
+    const countsByKey = new Map<string, number>();
+    await Promise.all(
+      uniq(keys).map(async (key) => {
+        const eventCount = keys.filter((otherKey) => otherKey === key).length;
+        countsByKey.set(key, await incrementCounter(key, eventCount));
+      }),
+    );
+    return keys.map((key) => {
+      const count = (countsByKey.get(key) ?? 0) + 1;
+      countsByKey.set(key, count);
+      return count;
+    });
+  });
+
   return {
     async consume(key) {
-      try {
-        await limiter.consume(key);
-      } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      if ((await countEvent(key)) > maxCount) {
         throw new ApiError(errorCode, `Exceeded the limit of ${maxCount} ${name} per ${window}`);
       }
     },
