@@ -2,7 +2,6 @@ import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { refreshWidgetInBackground } from './src/actions/refresh-widget';
 import { createNativeServices } from './src/adapters/create-native-services';
-import { reloadOnTimeZoneChange } from './src/adapters/reload-on-time-zone-change';
 import { registerWidgetRefreshTask } from './src/adapters/widget/widget-refresh-task';
 import { createApp } from './src/create-app';
 
@@ -13,5 +12,4 @@ const services = createNativeServices();
 registerWidgetRefreshTask(() => refreshWidgetInBackground(services)).catch(
   services.crashReporter.reportError,
 );
-reloadOnTimeZoneChange(services.device);
 registerRootComponent(createApp(services));

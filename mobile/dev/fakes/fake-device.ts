@@ -21,6 +21,8 @@ export function createFakeDevice(language: Language = 'en'): FakeDevice {
   return {
     getLanguage: () => language,
     getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    isTimeZoneStale: () => false,
+    reloadApp: noop,
     generateId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
     subscribeToForeground: addListener,
     setAppearance: noop,

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
@@ -10,6 +11,10 @@ function getLanguage(): Language {
   return languageCodes.find((code) => code === 'en' || code === 'ja') ?? 'en';
 }
 
+function getTimeZone(): string {
+  return getCalendars()[0].timeZone ?? 'UTC';
+}
+
 function subscribeToForeground(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') listener();
@@ -18,9 +23,14 @@ function subscribeToForeground(listener: () => void): () => void {
 }
 
 export function createExpoDevice(): Device {
+  // Hermes caches the UTC offset for the life of its runtime, and React Native does not reset that
+  // cache (facebook/hermes#1751).
+  const runtimeTimeZone = getTimeZone();
   return {
     getLanguage,
-    getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+    getTimeZone,
+    isTimeZoneStale: () => getTimeZone() !== runtimeTimeZone,
+    reloadApp: () => void reloadAppAsync(),
     generateId: randomUUID,
     subscribeToForeground,
     setAppearance: (appearance) => Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance),

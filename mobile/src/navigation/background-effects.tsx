@@ -5,6 +5,7 @@ import { useCrashReporting } from '../hooks/use-crash-reporting';
 import { useHealthEffects } from '../hooks/use-health-effects';
 import { usePurchaseProcessing } from '../hooks/use-purchase-processing';
 import { useSharedFileCleanup } from '../hooks/use-shared-file-cleanup';
+import { useTimeZoneReload } from '../hooks/use-time-zone-reload';
 
 /** Work that runs for as long as the app is open, whichever screen is shown. */
 function BackgroundEffects(): null {
@@ -14,6 +15,7 @@ function BackgroundEffects(): null {
   useCrashReporting();
   usePhotoRecovery();
   useSharedFileCleanup();
+  useTimeZoneReload();
   return null;
 }
 

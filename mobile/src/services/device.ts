@@ -5,6 +5,10 @@ export interface Device {
   getLanguage: () => Language;
   /** Returns an IANA time zone name. */
   getTimeZone: () => string;
+  /** Returns true if the phone has left the time zone that `Date` uses. `reloadApp` corrects that. */
+  isTimeZoneStale: () => boolean;
+  /** Restarts the JavaScript runtime, which discards all state in memory. */
+  reloadApp: () => void;
   /** Returns a random UUID. */
   generateId: () => string;
   /** Calls `listener` whenever the app returns to the foreground. Returns the unsubscribe function. */
