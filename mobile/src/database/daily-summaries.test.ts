@@ -41,6 +41,22 @@ describe('resting energy', () => {
     expect(summary.resting).toMatchObject(expectedResting);
   });
 
+  it.each([
+    ['18:00', 1200, { kcal: 1522, source: 'basalEstimate' }],
+    ['23:50', 1690, { kcal: 1690, source: 'health' }],
+  ])(
+    'of a completed day that was last read at %s as %i is %j',
+    async (time, restingKcal, expectedResting) => {
+      const syncedAt = new Date(`${localDate}T${time}`).getTime();
+
+      const summary = await summarizeRecords({
+        healthDays: [buildHealthDay({ localDate, restingKcal, activeKcal: 300, syncedAt })],
+      });
+
+      expect(summary.resting).toMatchObject(expectedResting);
+    },
+  );
+
   it('is prorated to the current time today', async () => {
     expect((await summarizeRecords({}, TODAY)).resting.kcal).toBe(1065);
   });

@@ -1,6 +1,6 @@
 import type { Goals } from './goals';
-import { getHealthActiveKcal, type HealthDay } from './health-day';
-import { getMinuteOfDay, MINUTES_PER_DAY, type LocalDate } from './local-date';
+import { getHealthActiveKcal, getSyncedFraction, type HealthDay } from './health-day';
+import { MINUTES_PER_DAY, type LocalDate } from './local-date';
 import type { Nutrient } from './nutrition';
 import type { Profile } from './profile';
 import { calculateBasalKcal, resolveRestingEnergy, type RestingEnergy } from './resting-energy';
@@ -83,6 +83,7 @@ const NO_EXERCISE: ExerciseTotals = { kcal: 0, untrackedKcal: 0, durationMinutes
 export function summarizeDay(records: DailyRecords): DailySummary {
   const { localDate, currentMinuteOfDay, goals, health, meals = NO_MEALS, exercise = NO_EXERCISE } = records;
   const isToday = currentMinuteOfDay !== null;
+  const elapsedFraction = isToday ? currentMinuteOfDay / MINUTES_PER_DAY : 1;
   const referenceWeightKg = records.nearestWeightKg ?? goals.targetWeightKg;
   const healthActiveKcal = getHealthActiveKcal(health);
   // Today follows yesterday, so that the resting estimate does not drop at the day's first steps.
@@ -92,11 +93,8 @@ export function summarizeDay(records: DailyRecords): DailySummary {
     basalKcal: calculateBasalKcal(records.profile, referenceWeightKg, localDate),
     healthRestingKcal: health?.restingKcal ?? null,
     hasHealthActiveEnergy: healthActiveKcal !== null || expectsActiveEnergy,
-    elapsedFraction: isToday ? currentMinuteOfDay / MINUTES_PER_DAY : 1,
-    syncedFraction:
-      isToday && health
-        ? Math.min(currentMinuteOfDay, getMinuteOfDay(new Date(health.syncedAt))) / MINUTES_PER_DAY
-        : undefined,
+    elapsedFraction,
+    syncedFraction: health ? Math.min(elapsedFraction, getSyncedFraction(health)) : 0,
   });
   const countedExerciseKcal = healthActiveKcal === null ? exercise.kcal : exercise.untrackedKcal;
   const activeKcal = (healthActiveKcal ?? 0) + countedExerciseKcal;

@@ -1,6 +1,6 @@
 import { mean } from 'es-toolkit/math';
 import { isBalanceGoalMet } from './goals';
-import { getHealthActiveKcal, type HealthDay } from './health-day';
+import { getHealthActiveKcal, getSyncedFraction, type HealthDay } from './health-day';
 import type { LocalDate } from './local-date';
 import { calculateAge, type Profile, type Sex } from './profile';
 import { DAILY_LIFE_FACTOR, resolveRestingEnergy } from './resting-energy';
@@ -30,6 +30,7 @@ export function calculateExpectedExpenditure(completedDays: readonly HealthDay[]
       healthRestingKcal: day.restingKcal,
       hasHealthActiveEnergy: true,
       elapsedFraction: 1,
+      syncedFraction: getSyncedFraction(day),
     });
     return [resting.kcal + activeKcal];
   });

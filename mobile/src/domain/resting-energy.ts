@@ -17,8 +17,8 @@ interface RestingEnergyInput {
   hasHealthActiveEnergy: boolean;
   /** The part of the day that has passed, in [0, 1]. */
   elapsedFraction: number;
-  /** The part of the day that `healthRestingKcal` covers. The default is `elapsedFraction`. */
-  syncedFraction?: number;
+  /** The part of the day that `healthRestingKcal` covers, in [0, `elapsedFraction`]. */
+  syncedFraction: number;
 }
 
 export const DAILY_LIFE_FACTOR = 1.4;
@@ -36,16 +36,16 @@ export function calculateBasalKcal(profile: Profile, weightKg: number, localDate
   return Math.max(0, basalMj * KCAL_PER_MJ);
 }
 
+/** Returns the lowest health value that is preferred to an estimate. */
+function getMinHealthKcal({ basalKcal, elapsedFraction, syncedFraction }: RestingEnergyInput): number {
+  if (elapsedFraction < 1) return 1;
+  // A value that was last read before its day ended lacks the remaining hours.
+  return syncedFraction < 1 ? basalKcal : basalKcal * MIN_PLAUSIBLE_BASAL_FRACTION;
+}
+
 export function resolveRestingEnergy(input: RestingEnergyInput): RestingEnergy {
-  const {
-    basalKcal,
-    healthRestingKcal,
-    hasHealthActiveEnergy,
-    elapsedFraction,
-    syncedFraction = elapsedFraction,
-  } = input;
-  const minimumKcal = elapsedFraction === 1 ? basalKcal * MIN_PLAUSIBLE_BASAL_FRACTION : 1;
-  if (healthRestingKcal !== null && healthRestingKcal >= minimumKcal) {
+  const { basalKcal, healthRestingKcal, hasHealthActiveEnergy, elapsedFraction, syncedFraction } = input;
+  if (healthRestingKcal !== null && healthRestingKcal >= getMinHealthKcal(input)) {
     return {
       kcal: healthRestingKcal,
       source: 'health',
