@@ -16,6 +16,17 @@ it.each([
   ]);
 });
 
+it.each([
+  ['令和8年10月5日', '2026-10-05'],
+  ['令和元年5月1日', '2019-05-01'],
+  ['R8.10.5', '2026-10-05'],
+  ['r08/10/05', '2026-10-05'],
+  ['平成25年1月5日', '2013-01-05'],
+  ['H30.12.11', '2018-12-11'],
+])('parses the era date %s as %s', (text, expectedDate) => {
+  expect(parseDateText(text, 'dayFirst')).toBe(expectedDate);
+});
+
 it.each(['10/5', 'October 2026', '2026-13-01', '1900-01-01', 'yesterday'])('rejects the date %s', (text) => {
   expect(parseDateText(text, 'monthFirst')).toBeNull();
 });

@@ -13,6 +13,9 @@ const MIN_YEAR = 1970;
 const MONTH_PREFIXES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const SPREADSHEET_EPOCH_DATE = '1899-12-30';
 const SERIAL_DATE_PATTERN = /^(\d{5})(?:[.,](\d+))?$/;
+const ERA_YEAR_PATTERN = /^(令和|平成|R|H) ?(元|\d{1,2})(?= ?[年./-])/i;
+/** The Gregorian year that precedes each Japanese era's first year. */
+const ERA_BASE_YEARS = { reiwa: 2018, heisei: 1988 };
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 const TIME_START_PATTERN = /(午前|午後)? ?\d{1,2}[:時]/;
 const CLOCK_TIME_PATTERN =
@@ -47,8 +50,17 @@ function buildLocalDate(yearText: string, monthText: string, dayText: string): L
   return isValid ? localDate : null;
 }
 
-/** `dateOrder` applies only if the text has neither a month name nor a leading four-digit year. */
-export function parseDateText(text: string, dateOrder: DateOrder): LocalDate | null {
+/** Turns "令和8年" or "R8." into "2026年" or "2026.". */
+function replaceEraYear(text: string): string {
+  return text.replace(ERA_YEAR_PATTERN, (_match, eraText: string, yearText: string) => {
+    const era = /^(令和|R)$/i.test(eraText) ? 'reiwa' : 'heisei';
+    return String(ERA_BASE_YEARS[era] + (yearText === '元' ? 1 : Number(yearText)));
+  });
+}
+
+/** `dateOrder` applies only if the text has no month name, era or leading four-digit year. */
+export function parseDateText(dateText: string, dateOrder: DateOrder): LocalDate | null {
+  const text = replaceEraYear(dateText);
   const numbers = COMPACT_DATE_PATTERN.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
   const [first, second, third] = numbers;
   if (first === undefined || second === undefined || numbers.length > 3) return null;
