@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { updateSettings } from '../../src/database/settings';
-import { BACKUP_PASSWORD } from './backup-set-ups';
+import { MAX_BACKUP_FILE_MB } from '../../src/domain/backup-file';
+import { BACKUP_PASSWORD, exceedBackupSizeLimit } from './backup-set-ups';
 import { RECOVERY_SCENARIOS } from './recovery-scenarios';
 import { RESTORE_SCENARIOS } from './restore-scenarios';
 import type { ScenariosByName, ScenarioStep } from './scenario';
@@ -52,6 +53,16 @@ export const BACKUP_SCENARIOS: ScenariosByName = {
       context.services.backupCipher.encryptText = () => Promise.reject(new Error('Simulated cipher failure'));
     },
     listSteps: (t) => [...listCreateSteps(t), { waitFor: t('backup.create.failed') }],
+  },
+  'backup-too-large': {
+    setUp(context) {
+      setUpDemoDay(context);
+      exceedBackupSizeLimit(context);
+    },
+    listSteps: (t) => [
+      ...listCreateSteps(t),
+      { waitFor: t('backup.create.tooLarge', { size: MAX_BACKUP_FILE_MB }) },
+    ],
   },
   'backup-share-failed': {
     setUp(context) {

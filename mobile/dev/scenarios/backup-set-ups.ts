@@ -2,7 +2,13 @@ import { sql } from 'drizzle-orm';
 import { createBackup } from '../../src/actions/create-backup';
 import { eraseAllRows } from '../../src/database/backup-tables';
 import type { Database } from '../../src/database/database';
-import { buildCipherParameters, formatBackupFile, KDF_ITERATIONS } from '../../src/domain/backup-file';
+import {
+  buildCipherParameters,
+  formatBackupFile,
+  KDF_ITERATIONS,
+  MAX_BACKUP_FILE_MB,
+} from '../../src/domain/backup-file';
+import { BYTES_PER_MB } from '../../src/domain/file-size';
 import { TODAY } from '../seeds/builders';
 import type { ScenarioContext } from './scenario';
 import { setUpDemo } from './set-ups';
@@ -35,6 +41,15 @@ export async function offerInvalidBackup({ services }: ScenarioContext): Promise
   );
   services.filePicker.setFile(formatBackupFile({ ...encrypted, iterations: KDF_ITERATIONS }), {
     name: FILE_NAME,
+  });
+}
+
+/** Makes the cipher pad every backup past the size that a restore accepts. */
+export function exceedBackupSizeLimit({ services: { backupCipher } }: ScenarioContext): void {
+  const { encryptText } = backupCipher;
+  backupCipher.encryptText = async (...parameters) => ({
+    ...(await encryptText(...parameters)),
+    ciphertext: 'A'.repeat(MAX_BACKUP_FILE_MB * BYTES_PER_MB),
   });
 }
 

@@ -13,6 +13,8 @@ export async function recoverFromBackup(
   const result = await openMigratedDatabase(databaseFile);
   if (result.status === 'failed')
     throw new Error(`Opening a new database failed with reason ${result.reason}`);
-  await restoreBackup({ database: result.database, installationStore }, contents);
+  // The unreadable file held the point balance, so a token that this phone still has may own points.
+  const installationToken = (await installationStore.readToken()) ?? contents.installationToken;
+  await restoreBackup({ database: result.database, installationStore }, { ...contents, installationToken });
   return result.database;
 }

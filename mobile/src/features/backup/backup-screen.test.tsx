@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { exceedBackupSizeLimit } from '../../../dev/scenarios/backup-set-ups';
 import { buildMealEntry } from '../../../dev/seeds/builders';
 import {
   createBackupFile,
@@ -61,6 +62,16 @@ describe('creating a backup', () => {
     await submitNewPassword();
 
     expect(await screen.findByText(/^Your records don’t fit in a 100 MB backup/)).toBeOnTheScreen();
+    expect(services.fileSharer.sharedFiles).toEqual([]);
+  });
+
+  it('does not share a file that is too large to restore', async () => {
+    const { services } = await renderApp({ setUp: exceedBackupSizeLimit });
+    await openBackupScreen();
+
+    await submitNewPassword('12345678', '12345678');
+
+    expect(await screen.findByText(/100 MB/)).toBeOnTheScreen();
     expect(services.fileSharer.sharedFiles).toEqual([]);
   });
 

@@ -16,7 +16,7 @@ import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../ui/theme'
 import { useColors } from '../../ui/theme-context';
 import { useBackPress } from '../../ui/use-back-press';
 import { RestoreFlow } from './restore-flow';
-import { useAnnounceReplacement } from './use-announce-replacement';
+import { useFinishRestore } from './use-finish-restore';
 
 interface RecoveryRestoreScreenProps {
   onRestored: () => Promise<unknown>;
@@ -30,12 +30,12 @@ export function RecoveryRestoreScreen({ onRestored, onClose }: RecoveryRestoreSc
   const insets = useSafeAreaInsets();
   const services = useServices();
   const reportFailure = useReportFailure();
-  const announceReplacement = useAnnounceReplacement();
+  const finishRestore = useFinishRestore();
   useBackPress(onClose);
 
   async function writeBackup(contents: BackupContents): Promise<void> {
     try {
-      announceReplacement(await recoverFromBackup(services, contents), 'backup.restore.restored');
+      finishRestore(await recoverFromBackup(services, contents));
       await onRestored();
     } catch (error) {
       reportFailure(error, t('recovery.restoreFailed'));

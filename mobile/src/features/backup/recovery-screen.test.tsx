@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createFakeInstallationStore } from '../../../dev/fakes/fake-installation-store';
 import { offerBackupFile, offerInvalidBackup } from '../../../dev/scenarios/backup-set-ups';
 import { buildMealEntry } from '../../../dev/seeds/builders';
 import { confirmRestore, openPickedBackup, submitBackupPassword } from '../../../test/backup-actions';
@@ -50,6 +51,58 @@ it('starts onboarding after a confirmed reset', async () => {
   await pressButton('Delete and start again');
 
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+});
+
+it('says so when a reset fails', async () => {
+  const { deleteDatabase } = await renderRecoveryScreen();
+  deleteDatabase.mockRejectedValue(new Error('Simulated file system failure'));
+
+  await pressButton('Start from scratch');
+  await pressButton('Delete and start again');
+
+  expect(await screen.findByText(/^Couldn’t delete the records/)).toBeOnTheScreen();
+});
+
+it('says so when a restore fails', async () => {
+  const { deleteDatabase } = await renderRecoveryScreen();
+  deleteDatabase.mockRejectedValue(new Error('Simulated file system failure'));
+  await openPickedBackup();
+
+  await confirmRestore();
+
+  expect(await screen.findByText(/^Couldn’t restore. Your backup file is unchanged/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['phone-token', 'phone-token'],
+  [null, 'backup-token'],
+])('restores on a phone with the token %s, and leaves it with %s', async (phoneToken, expectedToken) => {
+  const installationStore = createFakeInstallationStore(phoneToken);
+  await renderApp({
+    serviceOverrides: { installationStore },
+    async setUp(context) {
+      await context.services.installationStore.writeToken('backup-token');
+      await offerBackupFile(context);
+      context.services.databaseFile.setFailure('keyMissing');
+    },
+  });
+  await openPickedBackup();
+
+  await confirmRestore();
+
+  await screen.findByText('Backup restored');
+  expect(await installationStore.readToken()).toBe(expectedToken);
+});
+
+it('asks for the permission that the restored reminders need', async () => {
+  const { services } = await renderRecoveryScreen();
+  services.notificationScheduler.setPermission('requestable');
+  await openPickedBackup();
+
+  await confirmRestore();
+
+  await screen.findByRole('button', { name: /Eaten 650,/ });
+  await waitFor(async () => expect(await services.notificationScheduler.getPermission()).toBe('granted'));
 });
 
 it('restores a backup in place of the unreadable file', async () => {

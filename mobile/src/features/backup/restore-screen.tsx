@@ -5,16 +5,14 @@ import { restoreBackup } from '../../actions/restore-backup';
 import type { ScreenBodyProps } from '../../components/screen-body';
 import { StackScreen } from '../../components/stack-screen';
 import type { BackupContents } from '../../database/backup-validation';
-import { getSettings } from '../../database/settings';
 import { useRefreshAccount } from '../../hooks/use-account-refresh';
 import { useHasProfile } from '../../hooks/use-has-profile';
 import { useLocalWrite } from '../../hooks/use-local-write';
-import { useRequestNotificationPermission } from '../../hooks/use-notification-permission';
 import { useAppDependencies } from '../../hooks/use-services';
 import { useShowToast } from '../../ui/toast';
 import { RestoreFlow } from './restore-flow';
 import { StoredCountsCard } from './stored-counts-card';
-import { useAnnounceReplacement } from './use-announce-replacement';
+import { useFinishRestore } from './use-finish-restore';
 
 function RestoreFrame(bodyProps: ScreenBodyProps): ReactElement {
   const { t } = useTranslation();
@@ -29,19 +27,16 @@ export function RestoreScreen(): ReactElement {
   const hasProfile = useHasProfile();
   const runWrite = useLocalWrite();
   const refreshAccount = useRefreshAccount();
-  const requestNotificationPermission = useRequestNotificationPermission();
   const showToast = useShowToast();
-  const announceReplacement = useAnnounceReplacement();
+  const finishRestore = useFinishRestore();
 
   async function writeBackup(contents: BackupContents): Promise<void> {
     const isRestored = await runWrite((dependencies) => restoreBackup(dependencies, contents));
     if (!isRestored) return showToast({ message: t('backup.restore.failed'), isError: true });
     // From the welcome screen, the navigator switches to Home by itself once a profile exists.
     if (hasProfile) navigation.dispatch(StackActions.popToTop());
-    announceReplacement(database, 'backup.restore.restored');
+    finishRestore(database);
     void refreshAccount();
-    // On a new phone the restore skips the onboarding step that asks for this permission.
-    if (getSettings(database).areRemindersEnabled) void requestNotificationPermission();
   }
 
   return (
