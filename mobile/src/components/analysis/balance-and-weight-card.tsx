@@ -59,6 +59,7 @@ export function BalanceAndWeightCard({ period }: { period: Period }): ReactEleme
       title={t('analysis.titles.balanceAndWeight')}
       iconStyle={BALANCE_AND_WEIGHT_STYLE}
       period={period}
+      isEmpty={weeks.length === 0}
     >
       {agreement && weeks[0] && <AgreementText agreement={agreement} startDate={weeks[0].startDate} />}
       {weeks.length === 0 ? (

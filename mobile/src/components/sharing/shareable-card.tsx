@@ -10,6 +10,8 @@ interface ShareableCardProps extends PropsWithChildren {
   /** Shown after the title, in the shared image too. */
   badge?: ReactNode;
   period: Period;
+  /** True if the card only explains why it has no result, which hides the Share button. */
+  isEmpty?: boolean;
 }
 
 /** A card with a Share button in its header. */
@@ -18,6 +20,7 @@ export function ShareableCard({
   iconStyle,
   badge,
   period,
+  isEmpty,
   children,
 }: ShareableCardProps): ReactElement {
   function renderCard(button?: ReactNode): ReactElement {
@@ -35,6 +38,7 @@ export function ShareableCard({
     );
   }
 
+  if (isEmpty) return renderCard();
   return renderCard(
     <ShareButton cardTitle={title} period={period}>
       {renderCard()}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Explanation } from '../../components/analysis/card-texts';
 import { ComparisonSummary } from '../../components/analysis/comparison-summary';
 import { ShareableCard } from '../../components/sharing/shareable-card';
-import { extendByBaseline, selectFourWeekComparison } from '../../domain/comparisons';
+import { compareAverages, extendByBaseline, selectFourWeekComparison } from '../../domain/comparisons';
 import type { Period } from '../../domain/period';
 import { useDailySummaries } from '../../hooks/use-daily-summaries';
 import { FourWeekChart } from './four-week-chart';
@@ -18,6 +18,7 @@ export function FourWeekCard({ period }: { period: Period }): ReactElement {
       title={t('reports.fourWeeks.title')}
       iconStyle={{ icon: CalendarRange, color: 'expenditure' }}
       period={period}
+      isEmpty={compareAverages(days, 'balance') === null}
     >
       {days.currentDays.length === 0 ? (
         <Explanation>{t('analysis.comparison.notStarted')}</Explanation>

@@ -23,6 +23,21 @@ it.each(CARD_IDS.filter(isPlusCard))('opens the Paywall when a free user taps %s
   expect(await screen.findByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
 });
 
+describe.each(CARD_IDS.filter(isPlusCard))('the Share button of %s', (cardId) => {
+  it('is shown with a result', async () => {
+    await openPlusCard(cardId, buildSteadyHistory({ kgPerWeek: -0.3 }));
+
+    expect(await screen.findByRole('button', { name: /^Share/ })).toBeOnTheScreen();
+  });
+
+  it('is hidden without records', async () => {
+    await openPlusCard(cardId, {});
+
+    await screen.findByRole('heading', { name: 'Trends' });
+    expect(screen.queryByRole('button', { name: /^Share/ })).not.toBeOnTheScreen();
+  });
+});
+
 describe.each(['weightOutlook', 'expenditureEstimate'] as const)('%s', (cardId) => {
   it('is labelled as an estimate', async () => {
     await openPlusCard(cardId, buildSteadyHistory({ kgPerWeek: -0.3 }));

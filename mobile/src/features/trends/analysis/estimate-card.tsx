@@ -12,7 +12,7 @@ import { useIsLargeText } from '../../../ui/use-is-large-text';
 export function EstimateCard({
   children,
   ...headerProps
-}: PropsWithChildren<{ title: string; iconStyle: IconStyle }>): ReactElement {
+}: PropsWithChildren<{ title: string; iconStyle: IconStyle; isEmpty: boolean }>): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const period = getPeriod('day', useToday());

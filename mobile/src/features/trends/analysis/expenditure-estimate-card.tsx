@@ -111,12 +111,11 @@ export function ExpenditureEstimateCard(): ReactElement {
   const { records, displayedExpenditure } = useEnergyHistory();
   const priorKcal = displayedExpenditure.kcal;
   const estimate = useMemo(() => estimateExpenditure(records, priorKcal), [records, priorKcal]);
+  const isPlausible = estimate !== null && estimate.kcal >= MIN_PLAUSIBLE_PRIOR_FRACTION * priorKcal;
 
   function renderContent(): ReactElement {
     if (estimate === null) return <RecordRequirements records={records} />;
-    if (estimate.kcal < MIN_PLAUSIBLE_PRIOR_FRACTION * priorKcal) {
-      return <Explanation>{t('analysis.expenditure.implausible')}</Explanation>;
-    }
+    if (!isPlausible) return <Explanation>{t('analysis.expenditure.implausible')}</Explanation>;
     return (
       <>
         <EstimateComparison estimate={estimate} displayedExpenditure={displayedExpenditure} />
@@ -127,7 +126,11 @@ export function ExpenditureEstimateCard(): ReactElement {
   }
 
   return (
-    <EstimateCard title={t('analysis.titles.expenditureEstimate')} iconStyle={EXPENDITURE_ESTIMATE_STYLE}>
+    <EstimateCard
+      title={t('analysis.titles.expenditureEstimate')}
+      iconStyle={EXPENDITURE_ESTIMATE_STYLE}
+      isEmpty={!isPlausible}
+    >
       {renderContent()}
     </EstimateCard>
   );

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Explanation } from '../../../components/analysis/card-texts';
 import { ComparisonSummary } from '../../../components/analysis/comparison-summary';
 import { ShareableCard } from '../../../components/sharing/shareable-card';
-import { getComparablePeriod, getComparedRanges, type ComparedRanges } from '../../../domain/comparisons';
+import {
+  compareAverages,
+  getComparablePeriod,
+  getComparedRanges,
+  type ComparedRanges,
+} from '../../../domain/comparisons';
 import { METRIC_SELECTORS } from '../../../domain/metrics';
 import type { Period } from '../../../domain/period';
 import { useDailySummaries } from '../../../hooks/use-daily-summaries';
@@ -15,7 +20,13 @@ import { BaselineChart } from './baseline-chart';
 
 export const PERIOD_COMPARISON_STYLE: IconStyle = { icon: CalendarRange, color: 'expenditure' };
 
-function PeriodComparison({ period, ranges }: { period: Period; ranges: ComparedRanges }): ReactElement {
+interface PeriodComparisonProps {
+  title: string;
+  period: Period;
+  ranges: ComparedRanges;
+}
+
+function PeriodComparison({ title, period, ranges }: PeriodComparisonProps): ReactElement {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const currentDays = useDailySummaries(ranges.current);
@@ -27,14 +38,18 @@ function PeriodComparison({ period, ranges }: { period: Period; ranges: Compared
     baselineKcal: baselineBalances[dayIndex] ?? null,
   }));
   const previous = formatDateRange(ranges.previous);
+  const days = { currentDays, baselineDays };
+  const isEmpty = compareAverages(days, 'balance') === null;
   return (
-    <ComparisonSummary
-      days={{ currentDays, baselineDays }}
-      context={t('analysis.comparison.context', { previous })}
-      caption={t('analysis.comparison.caption', { previous, current: formatDateRange(ranges.current) })}
-    >
-      <BaselineChart period={period} comparisons={comparisons} baselineLabel={previous} />
-    </ComparisonSummary>
+    <ShareableCard title={title} iconStyle={PERIOD_COMPARISON_STYLE} period={period} isEmpty={isEmpty}>
+      <ComparisonSummary
+        days={days}
+        context={t('analysis.comparison.context', { previous })}
+        caption={t('analysis.comparison.caption', { previous, current: formatDateRange(ranges.current) })}
+      >
+        <BaselineChart period={period} comparisons={comparisons} baselineLabel={previous} />
+      </ComparisonSummary>
+    </ShareableCard>
   );
 }
 
@@ -44,13 +59,10 @@ export function PeriodComparisonCard({ period: selectedPeriod }: { period: Perio
   const period = getComparablePeriod(selectedPeriod, today);
   const ranges = getComparedRanges(period, today);
   const title = t(`analysis.comparison.titles.${period.size}.${period.endDate < today ? 'past' : 'current'}`);
+  if (ranges) return <PeriodComparison title={title} period={period} ranges={ranges} />;
   return (
-    <ShareableCard title={title} iconStyle={PERIOD_COMPARISON_STYLE} period={period}>
-      {ranges ? (
-        <PeriodComparison period={period} ranges={ranges} />
-      ) : (
-        <Explanation>{t('analysis.comparison.notStarted')}</Explanation>
-      )}
+    <ShareableCard title={title} iconStyle={PERIOD_COMPARISON_STYLE} period={period} isEmpty>
+      <Explanation>{t('analysis.comparison.notStarted')}</Explanation>
     </ShareableCard>
   );
 }

@@ -30,6 +30,7 @@ export function ReferenceValuesCard({ period }: { period: Period }): ReactElemen
       title={t('analysis.titles.referenceValues')}
       iconStyle={REFERENCE_VALUES_STYLE}
       period={period}
+      isEmpty={loggedDays.length === 0}
     >
       {loggedDays.some(({ isToday }) => isToday) && <Explanation>{t('trends.todaySoFar')}</Explanation>}
       {!isCovered && <Explanation>{noVerdictText}</Explanation>}

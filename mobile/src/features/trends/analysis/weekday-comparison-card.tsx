@@ -39,6 +39,7 @@ export function WeekdayComparisonCard({ period: selectedPeriod }: { period: Peri
       title={t('analysis.titles.weekdayComparison')}
       iconStyle={WEEKDAY_COMPARISON_STYLE}
       period={period}
+      isEmpty={differenceKcal === null}
     >
       {differenceKcal === null ? (
         <Explanation>

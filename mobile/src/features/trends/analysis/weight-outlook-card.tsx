@@ -69,10 +69,11 @@ export function WeightOutlookCard(): ReactElement {
   const { records, displayedExpenditure } = useEnergyHistory();
   const priorKcal = displayedExpenditure.kcal;
   const model = useMemo(() => fitEnergyModel(records, priorKcal), [records, priorKcal]);
+  const hasOutlook = model !== null && hasRecentWeight(model);
 
   function renderContent(): ReactElement {
     if (model === null) return <RecordRequirements records={records} />;
-    if (hasRecentWeight(model)) return <WeightOutlook model={model} />;
+    if (hasOutlook) return <WeightOutlook model={model} />;
     return (
       <>
         <Explanation>{t('analysis.outlook.stale')}</Explanation>
@@ -82,7 +83,11 @@ export function WeightOutlookCard(): ReactElement {
   }
 
   return (
-    <EstimateCard title={t('analysis.titles.weightOutlook')} iconStyle={WEIGHT_OUTLOOK_STYLE}>
+    <EstimateCard
+      title={t('analysis.titles.weightOutlook')}
+      iconStyle={WEIGHT_OUTLOOK_STYLE}
+      isEmpty={!hasOutlook}
+    >
       {renderContent()}
     </EstimateCard>
   );
