@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { TFunction } from 'i18next';
-import { buildExerciseEntry, buildMealEntry } from '../seeds/builders';
-import { getDemoExercise, getDemoFood } from '../seeds/demo-menu';
+import { buildExerciseEntry, buildMealEntry, TODAY } from '../seeds/builders';
+import { getDemoExercise, getDemoFood, type DemoFoodId } from '../seeds/demo-menu';
 import { seedRecords } from '../seeds/seed-records';
 import type { ScenarioContext, ScenariosByName, ScenarioStep } from './scenario';
 import { setUpDemo, setUpDemoDay, setUpExtremeValues, setUpNewUser } from './set-ups';
@@ -14,6 +14,18 @@ function setUpManualDay({ database, language }: ScenarioContext): void {
     ],
     exercises: [buildExerciseEntry(getDemoExercise('jogging', language))],
   });
+}
+
+/** The manual day at 20:30, after dinner. */
+function setUpEvening(context: ScenarioContext, dinnerFoodIds: DemoFoodId[]): void {
+  const { services, database, language } = context;
+  setUpManualDay(context);
+  seedRecords(database, {
+    meals: dinnerFoodIds.map((foodId) =>
+      buildMealEntry({ time: '19:10', slot: 'dinner', ...getDemoFood(foodId, language) }),
+    ),
+  });
+  services.clock.setNow(new Date(`${TODAY}T20:30`));
 }
 
 function listAddEntrySteps(t: TFunction, kind: 'meal' | 'exercise' | 'weight' = 'meal'): ScenarioStep[] {
@@ -32,6 +44,8 @@ export const LOGGING_SCENARIOS: ScenariosByName = {
   demo: { setUp: setUpDemo },
   'home-first-run': { setUp: setUpNewUser },
   'home-estimated': { setUp: setUpManualDay },
+  'home-after-dinner': { setUp: (context) => setUpEvening(context, ['salmon']) },
+  'home-over-goal': { setUp: (context) => setUpEvening(context, ['curry', 'hotPot']) },
   'home-extreme': { setUp: setUpExtremeValues },
   'home-balance-sheet': { setUp: setUpDemoDay, listSteps: (t) => [{ press: t('home.balance') }] },
   'add-meal': { setUp: setUpDemo, listSteps: (t) => listAddEntrySteps(t) },

@@ -8,6 +8,7 @@ import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
 import { ValueText } from '../../ui/value-text';
 
 function CoverageText({
@@ -40,11 +41,13 @@ function NutrientBar({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const isLargeText = useIsLargeText();
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasTwoColumns = isLargeText || isNarrowScreen;
   const { grams, coveredMealCount } = meals[nutrient];
   const goalG = calculateNutrientGoalG(goals, nutrient);
   const fractionDigits = nutrient === 'salt' ? 1 : 0;
   return (
-    <Column accessible gap="xs" style={{ flexGrow: 1, flexBasis: isLargeText ? '40%' : 0 }}>
+    <Column accessible gap="xs" style={{ flexGrow: 1, flexBasis: hasTwoColumns ? '40%' : 0 }}>
       <Text variant="caption" color="textSecondary">
         {t(`common.metrics.${nutrient}`)}
       </Text>
