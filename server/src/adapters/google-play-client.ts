@@ -69,17 +69,19 @@ export function createGooglePlayClient({
       return result;
     },
 
-    async verifyNotification({ idToken, dataBase64 }) {
+    async verifyNotification({ idToken, dataBase64, findRecordedPurchase }) {
       await authenticatePush(idToken, pushAuthentication);
       const reference = parseNotification(dataBase64, packageName);
       if (!reference) return null;
 
       // Reading the current state makes the order and the number of notifications irrelevant.
       const result = await fetchPurchase(reference);
-      if (result?.status !== 'verified') return null;
-      const { purchase } = result;
-      const isRefundedPack = reference.isFullRefund && !reference.isSubscription;
-      return isRefundedPack ? { ...purchase, points: 0, revokedAt: purchase.observedAt } : purchase;
+      const purchase = result?.status === 'verified' ? result.purchase : null;
+      if (reference.isSubscription || !reference.isFullRefund) return purchase;
+
+      const refundedPack = purchase ?? (await findRecordedPurchase(reference.purchaseToken));
+      const now = getNow();
+      return refundedPack && { ...refundedPack, points: 0, revokedAt: now, observedAt: now };
     },
 
     async acknowledgePurchase({ transactionId: token, productId }) {

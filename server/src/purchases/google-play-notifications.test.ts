@@ -84,6 +84,16 @@ describe('a point notification', () => {
     expect((await client.getUsage()).points).toBe(0);
   });
 
+  it('removes refunded points whose purchase Google Play no longer returns', async () => {
+    const { googlePlay, client, buyPoints, sendNotification } = await startGooglePlayServer(databaseUrl);
+    await buyPoints();
+    googlePlay.purchasesByToken.delete('points-token');
+
+    await sendNotification(buildVoidedEvent(1));
+
+    expect((await client.getUsage()).points).toBe(0);
+  });
+
   it('removes only the refunded quantity', async () => {
     const { googlePlay, client, buyPoints, sendNotification } = await startGooglePlayServer(databaseUrl);
     await buyPoints(buildPlayProduct({ quantity: 3 }));

@@ -1,4 +1,4 @@
-import { and, arrayOverlaps, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, inArray, isNull, type SQL } from 'drizzle-orm';
 import { runTransaction, type Database, type Transaction } from '../database/database';
 import { purchases } from '../database/schema';
 import { lockLedger, type LockMode } from './ledger-lock';
@@ -13,6 +13,25 @@ interface Submission {
   /** Null for a store notification. */
   installationId: string | null;
   now: number;
+}
+
+export async function findLedgerEntry(
+  database: Database,
+  store: Purchase['store'],
+  transactionId: string,
+): Promise<LedgerEntry | null> {
+  const [entry] = await database
+    .select()
+    .from(purchases)
+    .where(
+      and(
+        eq(purchases.store, store),
+        // Naming every environment lets the query use the whole primary key.
+        inArray(purchases.environment, ['production', 'sandbox']),
+        eq(purchases.transactionId, transactionId),
+      ),
+    );
+  return entry ?? null;
 }
 
 function matchOwner({ store, environment, ownerIds }: Purchase): SQL | undefined {

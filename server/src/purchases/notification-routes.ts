@@ -3,7 +3,7 @@ import Joi from 'joi';
 import type { ServerDependencies } from '../dependencies';
 import { parseBearerToken } from '../http/bearer-token';
 import { acknowledgeEntry } from './acknowledgements';
-import { recordPurchase } from './ledger';
+import { findLedgerEntry, recordPurchase } from './ledger';
 import type { Purchase } from './purchase';
 
 export const NOTIFICATION_PATHS = {
@@ -47,8 +47,11 @@ export function registerNotificationRoutes(server: FastifyInstance, dependencies
     NOTIFICATION_PATHS.googlePlay,
     { schema: { ...sharedSchema, body: pubSubBodySchema } },
     async ({ body, headers }, reply) => {
-      const idToken = parseBearerToken(headers.authorization);
-      const purchase = await stores.googlePlay.verifyNotification({ idToken, dataBase64: body.message.data });
+      const purchase = await stores.googlePlay.verifyNotification({
+        idToken: parseBearerToken(headers.authorization),
+        dataBase64: body.message.data,
+        findRecordedPurchase: (purchaseToken) => findLedgerEntry(database, 'googlePlay', purchaseToken),
+      });
       await applyNotification(purchase, reply);
     },
   );

@@ -12,6 +12,13 @@ interface StoreClient<Notification> {
 
 export type AppStoreClient = StoreClient<{ signedPayload: string; environment: StoreEnvironment }>;
 
-export interface GooglePlayClient extends StoreClient<{ idToken: string; dataBase64: string }> {
+interface GooglePlayNotification {
+  idToken: string;
+  dataBase64: string;
+  /** Reads the ledger, for the refund of a purchase that Google Play no longer returns. */
+  findRecordedPurchase: (purchaseToken: string) => Promise<Purchase | null>;
+}
+
+export interface GooglePlayClient extends StoreClient<GooglePlayNotification> {
   acknowledgePurchase: (purchase: Purchase) => Promise<void>;
 }
