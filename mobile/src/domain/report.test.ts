@@ -51,12 +51,15 @@ describe('buildReport', () => {
     expect(report).toMatchObject({ bestDay: { balanceKcal: -310 }, worstDay: { balanceKcal: -1200 } });
   });
 
-  it.each([[[-250]], [[-250, -350]]])(
-    'has no worst day when %j are equally far from the goal',
-    (balances) => {
-      expect(buildReport(buildBalanceDays(LAST_MONDAY, balances))?.worstDay).toBeNull();
-    },
-  );
+  it('does not rank a single logged day', () => {
+    const report = buildReport(buildBalanceDays(LAST_MONDAY, [null, 290]));
+
+    expect(report).toMatchObject({ bestDay: null, worstDay: null });
+  });
+
+  it('has no worst day when all days are equally far from the goal', () => {
+    expect(buildReport(buildBalanceDays(LAST_MONDAY, [-250, -350]))?.worstDay).toBeNull();
+  });
 
   it('judges each day by the goal in force on it', () => {
     const days = buildDailySummaries(LAST_MONDAY, [

@@ -20,6 +20,7 @@ export interface Report {
   loggedDayCount: number;
   balanceGoalDayCount: number;
   intakeGoalDayCount: number;
+  /** Null with fewer than two logged days. */
   bestDay: DailySummary | null;
   /** Null unless a day is further from its goal than `bestDay`. */
   worstDay: DailySummary | null;
@@ -57,8 +58,9 @@ export function buildReport(summaries: readonly DailySummary[]): Report | null {
   if (!balance || !intake || !expenditure) return null;
 
   const loggedDays = listCompletedDays(countedDays);
-  const bestDay = minBy(loggedDays, calculateGoalDistanceKcal) ?? null;
-  const worstDay = maxBy(loggedDays, calculateGoalDistanceKcal) ?? null;
+  const rankedDays = loggedDays.length > 1 ? loggedDays : [];
+  const bestDay = minBy(rankedDays, calculateGoalDistanceKcal) ?? null;
+  const worstDay = maxBy(rankedDays, calculateGoalDistanceKcal) ?? null;
   return {
     balance,
     intake,

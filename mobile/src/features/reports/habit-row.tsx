@@ -25,7 +25,8 @@ export function HabitRow({
   const { getDenialText, openHealthSettings } = useHealthAccess();
   const isSharedImage = useIsSharedImage();
   const denialText = getDenialText(metric);
-  if (denialText !== null) {
+  const statistics = calculateStatistics(data.summaries, METRIC_SELECTORS[metric]);
+  if (statistics === null && denialText !== null) {
     return (
       <MetricRow metric={metric} subtitle={denialText}>
         {!isSharedImage && (
@@ -35,14 +36,16 @@ export function HabitRow({
     );
   }
 
-  const statistics = calculateStatistics(data.summaries, METRIC_SELECTORS[metric]);
   if (statistics === null) return <MetricRow metric={metric} subtitle={t('trends.chart.noValue')} />;
   const singleDay = findSingleDay(data);
-  if (singleDay) return <DayGoalRow day={singleDay} metric={metric} value={statistics.total} />;
+  if (singleDay && denialText === null)
+    return <DayGoalRow day={singleDay} metric={metric} value={statistics.total} />;
 
-  const subtitle = statistics.isTodayOnly
+  const progressText = statistics.isTodayOnly
     ? t('trends.todaySoFar')
     : t('trends.goalDays', { met: countGoalDays(data.summaries, metric), count: statistics.dayCount });
+  // Values that were stored before a denial stay visible, as in Trends.
+  const subtitle = denialText === null ? progressText : t('trends.healthDenial', { status: denialText });
   return (
     <MetricRow metric={metric} subtitle={subtitle}>
       <CompoundValueText variant="title" parts={formatParts(statistics.average)} />

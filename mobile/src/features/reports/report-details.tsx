@@ -8,7 +8,6 @@ import { DayGoalsCard } from './day-goals-card';
 import { FourWeekCard } from './four-week-card';
 import { MealsCard } from './meals-card';
 import { NutrientsCard } from './nutrients-card';
-import { RankedDays } from './ranked-days';
 import { ReportAiActions } from './report-ai-actions';
 import type { ReportProps } from './report-props';
 import { TotalsCard } from './totals-card';
@@ -30,7 +29,6 @@ export function ReportDetails({ data, report }: ReportProps): ReactElement {
   }
   return (
     <>
-      <RankedDays report={report} />
       <PlusGate title={t('reports.fourWeeks.lockTitle')}>
         <FourWeekCard period={period} />
       </PlusGate>

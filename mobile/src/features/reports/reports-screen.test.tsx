@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { setUpPlus } from '../../../dev/scenarios/account-set-ups';
 import { setUpExcludedDay } from '../../../dev/scenarios/trends-set-ups';
-import { buildMealEntry, buildWeightEntry } from '../../../dev/seeds/builders';
+import { buildHealthDay, buildMealEntry, buildWeightEntry } from '../../../dev/seeds/builders';
 import { buildSteadyHistory } from '../../../dev/seeds/steady-history';
 import { renderApp } from '../../../test/render-app';
 import { openTab } from '../../../test/trends-actions';
@@ -152,4 +152,14 @@ describe('the Plus additions', () => {
       await screen.findByText('Your weight is running higher than your balance suggests.'),
     ).toBeOnTheScreen();
   });
+});
+
+it('shows stored steps with the denial after the permission is revoked', async () => {
+  await openReports({
+    records: { ...THIS_WEEK, healthDays: [buildHealthDay({ localDate: '2027-01-12', stepCount: 8424 })] },
+    setUp: ({ services }) => services.healthStore.denyMetrics(['steps']),
+  });
+
+  expect(await screen.findByText(/: Not allowed$/)).toBeOnTheScreen();
+  expect(screen.getByText('8,424 steps')).toBeOnTheScreen();
 });

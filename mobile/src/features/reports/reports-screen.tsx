@@ -26,6 +26,12 @@ export function ReportsScreen(): ReactElement {
   const { period } = selection;
   const data = buildPeriodData(period, useDailySummaries(period));
   const report = buildReport(data.summaries);
+  const highlights = report && (
+    <>
+      <ReportOverview data={data} report={report} />
+      <RankedDays report={report} />
+    </>
+  );
 
   return (
     <PeriodScreen
@@ -42,15 +48,14 @@ export function ReportsScreen(): ReactElement {
       }
     >
       <ScrollView contentContainerStyle={styles.content}>
-        {report ? <ReportOverview data={data} report={report} /> : <EmptyReport data={data} />}
+        {highlights ?? <EmptyReport data={data} />}
         <AdBanner />
         {report && <ReportDetails data={data} report={report} />}
         {!report && hasBodyData(data) && <BodyCard data={data} />}
       </ScrollView>
       {report && isShareSheetOpen && (
         <ShareImageSheet period={period} onClose={() => setIsShareSheetOpen(false)}>
-          <ReportOverview data={data} report={report} />
-          {period.size !== 'day' && <RankedDays report={report} />}
+          {highlights}
         </ShareImageSheet>
       )}
     </PeriodScreen>

@@ -21,6 +21,7 @@ import { TrendCard } from './trend-card';
 import { useCardConfigs } from './use-card-configs';
 
 const PERIOD_SIZES: PeriodSize[] = ['day', 'week', 'month', 'quarter', 'year'];
+const CARD_COUNT_ABOVE_BANNER = 2;
 
 function getCardId({ cardId }: CardConfig): string {
   return cardId;
@@ -56,6 +57,7 @@ export function TrendsScreen(): ReactElement {
   const summaries = useDailySummaries(period);
   const data = useMemo(() => buildPeriodData(period, summaries), [period, summaries]);
   const visibleConfigs = useCardConfigs().filter(({ isVisible }) => isVisible);
+  const bannerIndex = Math.min(CARD_COUNT_ABOVE_BANNER, visibleConfigs.length) - 1;
   const sizeOptions = PERIOD_SIZES.map((value) => ({
     value,
     label: t(`trends.period.shortSizes.${value}`),
@@ -85,7 +87,7 @@ export function TrendsScreen(): ReactElement {
         renderItem={({ item, index }) => (
           <View style={styles.item}>
             <TrendCard config={item} data={data} />
-            {index === 0 && <AdBanner />}
+            {index === bannerIndex && <AdBanner />}
           </View>
         )}
         ListEmptyComponent={AllCardsHiddenState}
