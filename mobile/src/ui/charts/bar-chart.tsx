@@ -22,6 +22,8 @@ interface BarChartProps extends BaseChartProps {
   overlayLines?: readonly ChartPoint[][];
   /** Explains the ring in the legend, if a bar is missing. */
   missingLabel?: string;
+  /** Explains the lighter color in the legend, if a partial bar stands beside others. */
+  partialLabel?: string;
   describeBar: ChartInspection['describeItem'];
 }
 
@@ -34,6 +36,7 @@ export function BarChart({
   overlayLines = [],
   legend = [],
   missingLabel,
+  partialLabel,
   describeBar,
   ...frameProps
 }: BarChartProps): ReactElement {
@@ -49,6 +52,11 @@ export function BarChart({
   const inspectableCount =
     bars.findLastIndex(({ segments, isMissing }) => isMissing || segments.length > 0) + 1;
 
+  const partialSegment = bars.flatMap(({ segments }) => segments).find(({ isPartial }) => isPartial);
+  const partialLegend: LegendItem[] =
+    partialLabel !== undefined && partialSegment && drawnBars.length > 1
+      ? [{ label: partialLabel, color: partialSegment.color, mark: 'lightDot' }]
+      : [];
   const missingLegend: LegendItem[] =
     missingLabel !== undefined && bars.some(({ isMissing }) => isMissing)
       ? [{ label: missingLabel, color: 'textSecondary', mark: 'ring' }]
@@ -75,7 +83,7 @@ export function BarChart({
     <ChartFrame
       {...frameProps}
       includesZero
-      legend={[...legend, ...missingLegend]}
+      legend={[...legend, ...partialLegend, ...missingLegend]}
       values={[...barValues, ...overlayLines.flat().map(({ value }) => value)]}
       inspection={{
         xValues: bars.slice(0, inspectableCount).map((_, index) => index + 0.5),
