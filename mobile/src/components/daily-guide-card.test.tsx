@@ -14,5 +14,5 @@ it.each([
 it('states by how much the intake exceeds its goal', async () => {
   await renderApp({ records: { meals: [buildMealEntry({ kcal: 2150 })] } });
 
-  expect(screen.getByText('150 kcal over goal')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Over today’s goal' }).parent).toHaveTextContent(/150 kcal$/);
 });

@@ -69,13 +69,10 @@ export function DailyGuideCard({
       <View>
         <Row gap="sm" canWrap style={styles.header}>
           <Text role="heading" variant="title" style={styles.title}>
-            {t('home.guide.title')}
+            {t(remainingKcal < 0 ? 'home.guide.overGoal' : 'home.guide.title')}
           </Text>
           <Row gap="sm" style={styles.value}>
-            <ValueText
-              value={formatNumber(Math.abs(remainingKcal))}
-              unit={t(remainingKcal < 0 ? 'home.guide.overGoal' : 'common.units.kcal')}
-            />
+            <ValueText value={formatNumber(Math.abs(remainingKcal))} unit={t('common.units.kcal')} />
             {headerAction}
           </Row>
         </Row>

@@ -39,6 +39,6 @@ export function useItemDescriptions(): ItemDescriptions {
     describeAmount,
     describeFood: (food) => joinWithKcal(food.kcal, listMacronutrientTexts(food)),
     describeExercise: ({ kcal, durationMinutes }) =>
-      joinWithKcal(kcal, [`${durationMinutes} ${t('common.units.minutes')}`]),
+      joinWithKcal(kcal, [t('common.minutesValue', { minutes: durationMinutes })]),
   };
 }

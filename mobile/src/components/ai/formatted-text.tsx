@@ -6,6 +6,11 @@ import { Text } from '../../ui/text';
 import { SPACING } from '../../ui/theme';
 import { useOpenLink } from './use-open-link';
 
+/** Puts a no-break space between a number and its unit. */
+function joinUnits(text: string): string {
+  return text.replace(/(\d) (?=(?:kcal|kg|g|lb|ml)\b)/g, '$1\u00A0');
+}
+
 export function FormattedText({ markdown }: { markdown: string }): ReactElement {
   const openLink = useOpenLink();
   const blocks = useMemo(() => parseFormattedText(markdown), [markdown]);
@@ -14,7 +19,7 @@ export function FormattedText({ markdown }: { markdown: string }): ReactElement 
     const weight = isBold ? 'semibold' : 'regular';
     return url === undefined ? (
       <Text key={index} weight={weight}>
-        {text}
+        {joinUnits(text)}
       </Text>
     ) : (
       <Text

@@ -9,22 +9,49 @@ import { Column } from '../../ui/layout';
 import { ListGroup, ListRow, SectionHeader } from '../../ui/list';
 import { CenteredState, StateCard } from '../../ui/state-card';
 import { SPACING } from '../../ui/theme';
+import { useIsLargeText } from '../../ui/use-is-large-text';
 import { AttachmentRow } from './attachment-row';
 import type { Conversation } from './use-conversation';
 import { useSuggestedQuestions } from './use-suggested-questions';
 
-/** What a thread shows before its first question. */
-export function AskIntro({ conversation }: { conversation: Conversation }): ReactElement {
-  const { state, report, sendQuestion } = conversation;
+/** The suggested questions, or the reason why none can be sent. */
+function Suggestions({ conversation }: { conversation: Conversation }): ReactElement {
+  const { state, sendQuestion } = conversation;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const questions = useSuggestedQuestions(conversation);
 
+  if (state.status === 'limitReached') return <AiFailureCard state={state} />;
+  if (!isOnline) {
+    return (
+      <StateCard
+        icon={WifiOff}
+        color="salt"
+        title={t('ask.offline.title')}
+        message={t('ask.offline.message')}
+      />
+    );
+  }
   return (
     <>
-      {state.status === 'limitReached' ? (
-        <AiFailureCard state={state} />
-      ) : (
+      <SectionHeader title={t('ask.suggestionsTitle')} />
+      <ListGroup>
+        {questions.map((question) => (
+          <ListRow key={question} title={question} hasChevron onPress={() => sendQuestion(question)} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+/** What a thread shows before its first question. */
+export function AskIntro({ conversation }: { conversation: Conversation }): ReactElement {
+  const { t } = useTranslation();
+  // At large text sizes the heading would push the limit message off the screen.
+  const isHeadingHidden = useIsLargeText() && conversation.state.status === 'limitReached';
+  return (
+    <>
+      {!isHeadingHidden && (
         <Column justify="center" style={styles.heading}>
           <CenteredState
             icon={MessageCircle}
@@ -34,24 +61,8 @@ export function AskIntro({ conversation }: { conversation: Conversation }): Reac
           />
         </Column>
       )}
-      <AttachmentRow report={report} />
-      {isOnline ? (
-        <>
-          <SectionHeader title={t('ask.suggestionsTitle')} />
-          <ListGroup>
-            {questions.map((question) => (
-              <ListRow key={question} title={question} hasChevron onPress={() => sendQuestion(question)} />
-            ))}
-          </ListGroup>
-        </>
-      ) : (
-        <StateCard
-          icon={WifiOff}
-          color="salt"
-          title={t('ask.offline.title')}
-          message={t('ask.offline.message')}
-        />
-      )}
+      <AttachmentRow report={conversation.report} />
+      <Suggestions conversation={conversation} />
     </>
   );
 }

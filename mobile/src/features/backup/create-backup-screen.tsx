@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '../../components/stack-screen';
-import { BYTES_PER_KB } from '../../domain/file-size';
+import { BYTES_PER_KB, BYTES_PER_MB } from '../../domain/file-size';
 import { useFormatters } from '../../hooks/use-formatters';
 import { Button, TextButton } from '../../ui/button';
 import { ListGroup, ListRow } from '../../ui/list';
@@ -20,6 +20,11 @@ export function CreateBackupScreen(): ReactElement {
   const { stage, file, isSharing, startBackup, shareFile } = useBackupCreation();
   if (file === null) return <NewPasswordStep stage={stage} onSubmit={startBackup} />;
 
+  const byteCount = file.content.length;
+  const sizeText =
+    byteCount < BYTES_PER_MB
+      ? t('backup.create.fileSizeKb', { size: formatNumber(Math.ceil(byteCount / BYTES_PER_KB)) })
+      : t('backup.create.fileSizeMb', { size: formatNumber(byteCount / BYTES_PER_MB, 1) });
   const footer = (
     <>
       <Button
@@ -40,13 +45,7 @@ export function CreateBackupScreen(): ReactElement {
         message={t('backup.create.readyMessage')}
       >
         <ListGroup>
-          <ListRow
-            iconStyle={{ icon: FileLock, color: 'salt' }}
-            title={t('backup.create.fileSize', {
-              size: formatNumber(Math.ceil(file.content.length / BYTES_PER_KB)),
-            })}
-            subtitle={file.fileName}
-          />
+          <ListRow iconStyle={{ icon: FileLock, color: 'salt' }} title={sizeText} subtitle={file.fileName} />
         </ListGroup>
       </CenteredState>
     </StackScreen>

@@ -15,7 +15,7 @@ it('sells no point packs on the free plan', async () => {
 
   await pressButton(/^Plan and points/);
 
-  expect(await screen.findByText('Point packs come with Plus')).toBeOnTheScreen();
+  expect(await screen.findByText('Buying points needs Plus')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
 });
 
@@ -69,7 +69,7 @@ it('keeps points after a lapse', async () => {
   await pressButton('Buy 50 points for ¥300');
 
   await act(billing.expireSubscription);
-  await screen.findByText('Point packs come with Plus');
+  await screen.findByText('Buying points needs Plus');
 
   expect(screen.getByText('50 points')).toBeOnTheScreen();
 });

@@ -103,7 +103,7 @@ export const analysis = {
     percentRange: '{{min}}–{{max}}% of energy',
     saltLimit: 'Under {{grams}} g a day',
     verdicts: { below: 'Below', within: 'In range', above: 'Above', fast: 'Fast' },
-    noVerdict: 'No verdict where under {{percent}}% of your calories state the nutrient.',
+    noVerdict: 'A nutrient is rated once it’s logged for {{percent}}% of your calories.',
     empty: 'Log meals with their nutrients to compare them with reference values.',
     source:
       'Source: adult targets in the Dietary Reference Intakes for Japanese (Ministry of Health, Labour and Welfare). The weight pace is a common guideline.',

@@ -27,7 +27,8 @@ export const backup = {
     readyMessage:
       'Check that it arrived where you sent it, such as your cloud drive. If you closed the share sheet, it hasn’t been saved.',
     shareAgain: 'Save or send the file',
-    fileSize: 'Encrypted file · {{size}} KB',
+    fileSizeKb: 'Encrypted file · {{size}} KB',
+    fileSizeMb: 'Encrypted file · {{size}} MB',
   },
   restore: {
     title: 'Restore from a backup',

@@ -23,6 +23,7 @@ export const common = {
   labelWithValue: '{{label}}: {{value}}',
   dateWithTime: '{{date}}, {{time}}',
   kcalValue: '{{kcal}} kcal',
+  minutesValue: '{{minutes}} min',
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
   saveFailed: 'Couldn’t save. Check your phone’s free storage and try again.',

@@ -18,7 +18,7 @@ export const home = {
   },
   guide: {
     title: 'Left today',
-    overGoal: 'kcal over goal',
+    overGoal: 'Over today’s goal',
     nextMeal: 'Next meal, at {{time}}',
     overdueMeal: 'Planned for {{time}}',
     restOfDay: 'Rest of the day',

@@ -122,7 +122,7 @@ export const plus = {
     buyTitle: 'Buy points',
     buying: 'Buying',
     buyLabel: 'Buy {{pointCount}} points for {{price}}',
-    locked: { title: 'Point packs come with Plus', message: 'Points you already have work on any plan.' },
+    locked: { title: 'Buying points needs Plus', message: 'Points you already have work on any plan.' },
   },
   ads: {
     label: 'Ad',

@@ -30,7 +30,8 @@ export const backup: typeof english = {
     readyMessage:
       '保存先にファイルがあることを確認してください。共有画面をそのまま閉じた場合は、まだ保存されていません。',
     shareAgain: 'ファイルを保存・送信',
-    fileSize: '暗号化済み・{{size}} KB',
+    fileSizeKb: '暗号化済み・{{size}} KB',
+    fileSizeMb: '暗号化済み・{{size}} MB',
   },
   restore: {
     title: 'バックアップから復元',

@@ -25,6 +25,7 @@ export const common: typeof english = {
   labelWithValue: '{{label}}：{{value}}',
   dateWithTime: '{{date}} {{time}}',
   kcalValue: '{{kcal}} kcal',
+  minutesValue: '{{minutes}}分',
   decrease: '{{label}}を減らす',
   increase: '{{label}}を増やす',
   saveFailed: '保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',

@@ -13,14 +13,14 @@ export const home: typeof english = {
     dailyLifeEstimate: '安静時と生活活動（推定）{{resting}}・活動 {{active}}',
   },
   nutrientGoal: '/\u00A0{{grams}}\u00A0g',
-  coverage: '{{total}}件中{{covered}}件分',
+  coverage: '{{total}}件中{{covered}}件から集計',
   firstRun: {
     message: '食べた分から、消費した分を引くだけ。\nまずは1食から始めましょう。',
     action: '最初の食事を記録',
   },
   guide: {
     title: '今日の残り',
-    overGoal: 'kcal 目標より多め',
+    overGoal: '今日の目標より多め',
     nextMeal: '次の食事 {{time}}',
     overdueMeal: '未記録（{{time}}の予定）',
     restOfDay: 'このあと',

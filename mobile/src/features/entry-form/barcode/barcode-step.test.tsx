@@ -95,7 +95,7 @@ it('finds the product on Retry after being offline', async () => {
   await screen.findByText('You’re offline');
   await act(() => services.network.setOnline(true));
 
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   expect(await screen.findByRole('heading', { name: 'Maple nut granola' })).toBeOnTheScreen();
 });

@@ -54,7 +54,7 @@ export function LookupFailureCard({ reason, onRetry, onEnterLabel }: LookupFailu
     >
       <EqualColumns gap="sm">
         <Button label={t('food.barcode.enterLabel')} tone="neutral" isCompact onPress={onEnterLabel} />
-        <Button label={t('common.retry')} tone="secondary" isCompact onPress={onRetry} />
+        <Button label={t('common.tryAgain')} tone="secondary" isCompact onPress={onRetry} />
       </EqualColumns>
     </StateCard>
   );

@@ -89,7 +89,13 @@ export function MealSummaryCard({
               }
             />
           ))}
-          {currentFood && <MealSummaryRow food={currentFood} onRemove={onRemoveCurrentFood} />}
+          {currentFood && (
+            <MealSummaryRow
+              food={currentFood}
+              isOnlyRow={foods.length === 1}
+              onRemove={onRemoveCurrentFood}
+            />
+          )}
         </ListGroup>
         {budgetKcal !== null && (
           <View style={styles.progress}>

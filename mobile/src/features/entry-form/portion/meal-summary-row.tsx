@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,40 +20,41 @@ export interface SummaryFood {
 interface MealSummaryRowProps {
   food: SummaryFood;
   isLogged?: boolean;
+  /** A row without an icon keeps the icon's space, so that the values align, unless it is the only row. */
+  isOnlyRow?: boolean;
   onRemove?: () => void;
 }
 
 export function MealSummaryRow({
   food: { name, kcal, amountG = null, portionLabel = null },
   isLogged,
+  isOnlyRow,
   onRemove,
 }: MealSummaryRowProps): ReactElement {
   const { t } = useTranslation();
   const { describeAmount } = useItemDescriptions();
   const details = [describeAmount(portionLabel, amountG), isLogged ? t('food.meal.logged') : ''];
+  const hasIconColumn = onRemove !== undefined || !isOnlyRow;
   return (
     <ListRow
       title={name}
       subtitle={details.filter((text) => text !== '').join(t('common.separator')) || undefined}
       value={<KcalText kcal={kcal} />}
       control={
-        <View style={styles.control}>
-          {onRemove ? (
-            <IconButton
-              icon={X}
-              label={t('food.meal.remove', { name })}
-              tone="plain"
-              color="textSecondary"
-              onPress={onRemove}
-            />
-          ) : (
-            <Icon
-              icon={isLogged ? Check : CircleDashed}
-              color={isLogged ? 'primary' : 'textSecondary'}
-              size={18}
-            />
-          )}
-        </View>
+        hasIconColumn && (
+          <View style={styles.control}>
+            {onRemove && (
+              <IconButton
+                icon={X}
+                label={t('food.meal.remove', { name })}
+                tone="plain"
+                color="textSecondary"
+                onPress={onRemove}
+              />
+            )}
+            {isLogged && <Icon icon={Check} color="primary" size={18} />}
+          </View>
+        )
       }
     />
   );
