@@ -1,5 +1,6 @@
 import { fireEvent, waitFor } from '@testing-library/dom';
 import { delay } from 'es-toolkit/promise';
+import { WORD_JOINER } from '../../src/ui/join-last-phrase';
 import type { ScenarioStep } from '../scenarios/scenario';
 
 const STEP_TIMEOUT_MS = 30_000;
@@ -17,7 +18,10 @@ function listVisibleElements(selector: string): HTMLElement[] {
 
 function getElement(selector: string, name: string): HTMLElement {
   const elements = listVisibleElements(selector);
-  const listNames = (element: HTMLElement): string[] => [element.ariaLabel ?? '', element.textContent];
+  const listNames = (element: HTMLElement): string[] => [
+    element.ariaLabel ?? '',
+    element.textContent.replaceAll(WORD_JOINER, ''),
+  ];
   const match =
     elements.find((element) => listNames(element).includes(name)) ??
     elements.find((element) => listNames(element).some((text) => text.startsWith(name)));

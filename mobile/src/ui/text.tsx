@@ -1,5 +1,6 @@
 import { use, type ReactElement } from 'react';
 import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { joinLastPhrase } from './join-last-phrase';
 import { TextComponentsContext } from './text-components';
 import {
   FONT_FAMILY,
@@ -26,12 +27,16 @@ export function Text({
   align,
   isTabular,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const colors = useColors();
   const { NativeText } = use(TextComponentsContext);
+  const content = typeof children === 'string' ? joinLastPhrase(children) : children;
   return (
     <NativeText
+      // Word joiners could change how a screen reader pronounces the text.
+      aria-label={content === children ? undefined : String(children)}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
@@ -42,7 +47,9 @@ export function Text({
         isTabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {content}
+    </NativeText>
   );
 }
 

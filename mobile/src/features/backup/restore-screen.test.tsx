@@ -81,7 +81,7 @@ it('switches to the language of the backup', async () => {
 
   await confirmRestore();
 
-  expect(await screen.findByText('バックアップから復元しました')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('バックアップから復元しました')).toBeOnTheScreen();
   expect(await screen.findByRole('heading', { name: '今日' })).toBeOnTheScreen();
 });
 
