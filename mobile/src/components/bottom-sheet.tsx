@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
@@ -13,6 +13,8 @@ interface BottomSheetProps extends PropsWithChildren {
   title: string;
   /** `alert` has the card color and draws no title, because its content has its own. */
   variant?: 'grouped' | 'alert';
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   onClose: () => void;
 }
 
@@ -20,6 +22,7 @@ interface BottomSheetProps extends PropsWithChildren {
 export function BottomSheet({
   title,
   variant = 'grouped',
+  footer,
   onClose,
   children,
 }: BottomSheetProps): ReactElement {
@@ -29,6 +32,7 @@ export function BottomSheet({
   useBackPress(onClose);
   useEffect(() => Keyboard.dismiss(), []);
 
+  const bottomPadding = { paddingBottom: Math.max(SPACING.lg, insets.bottom) };
   const sheetStyle = {
     backgroundColor: variant === 'alert' ? colors.surface : colors.background,
     borderColor: colors.separator,
@@ -58,7 +62,7 @@ export function BottomSheet({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: Math.max(SPACING.lg, insets.bottom) }]}
+            contentContainerStyle={[styles.content, !footer && bottomPadding]}
           >
             {variant === 'grouped' && (
               <Text role="heading" variant="title" align="center" style={styles.title}>
@@ -67,6 +71,7 @@ export function BottomSheet({
             )}
             {children}
           </ScrollView>
+          {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
         </Animated.View>
       </View>
     </Overlay>
@@ -85,5 +90,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   title: { paddingVertical: SPACING.xs },
 });

@@ -43,8 +43,19 @@ export function ShareImageSheet({ period, onClose, children }: ShareImageSheetPr
     }
   }
 
+  const footer = (
+    <>
+      {status === 'failed' && <FieldError message={t('trends.share.failed')} />}
+      <Button
+        icon={Share}
+        label={t('trends.share.action')}
+        isBusy={status === 'sharing'}
+        onPress={shareImage}
+      />
+    </>
+  );
   return (
-    <BottomSheet title={t('trends.share.title')} onClose={onClose}>
+    <BottomSheet title={t('trends.share.title')} footer={footer} onClose={onClose}>
       <View ref={imageRef} collapsable={false} style={[styles.image, { backgroundColor }]}>
         <SharedImageContext value>{children}</SharedImageContext>
         <Row canWrap justify="space-between" style={styles.caption}>
@@ -56,13 +67,6 @@ export function ShareImageSheet({ period, onClose, children }: ShareImageSheetPr
           </Text>
         </Row>
       </View>
-      {status === 'failed' && <FieldError message={t('trends.share.failed')} />}
-      <Button
-        icon={Share}
-        label={t('trends.share.action')}
-        isBusy={status === 'sharing'}
-        onPress={shareImage}
-      />
     </BottomSheet>
   );
 }

@@ -32,7 +32,11 @@ export function BalanceSheet({
   }
 
   return (
-    <BottomSheet title={t('home.explanation.title')} onClose={onClose}>
+    <BottomSheet
+      title={t('home.explanation.title')}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+      onClose={onClose}
+    >
       <ListGroup>
         <ListRow
           iconStyle={METRIC_STYLES.intake}
@@ -73,7 +77,6 @@ export function BalanceSheet({
         </Footnote>
       )}
       <Footnote>{t('home.explanation.partialDay')}</Footnote>
-      <Button label={t('common.done')} onPress={onClose} />
     </BottomSheet>
   );
 }

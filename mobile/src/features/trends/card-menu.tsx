@@ -45,9 +45,8 @@ export function CardMenu({
   if (page !== 'options') {
     const { Component } = ANALYSIS_CARDS[page];
     return (
-      <BottomSheet key={page} title={t('trends.menu.comparisons')} onClose={onClose}>
+      <BottomSheet key={page} title={t('trends.menu.comparisons')} footer={doneButton} onClose={onClose}>
         <Component period={period} />
-        {doneButton}
       </BottomSheet>
     );
   }
@@ -59,7 +58,7 @@ export function CardMenu({
   }
 
   return (
-    <BottomSheet title={getCardHeading(t, config.cardId).title} onClose={onClose}>
+    <BottomSheet title={getCardHeading(t, config.cardId).title} footer={doneButton} onClose={onClose}>
       <ListGroup>
         <ListRow
           title={t('trends.share.title')}
@@ -77,7 +76,6 @@ export function CardMenu({
           <ListGroup>{comparisonIds.map(renderComparisonRow)}</ListGroup>
         </>
       )}
-      {doneButton}
     </BottomSheet>
   );
 }
