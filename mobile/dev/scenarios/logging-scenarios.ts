@@ -42,6 +42,11 @@ function listTypedMealSteps(t: TFunction, name: string, kcalText: string): Scena
 
 export const LOGGING_SCENARIOS: ScenariosByName = {
   demo: { setUp: setUpDemo },
+  'home-metrics': { setUp: setUpDemo, listSteps: (t) => [{ scrollTo: t('common.metrics.steps') }] },
+  'home-metrics-extreme': {
+    setUp: setUpExtremeValues,
+    listSteps: (t) => [{ scrollTo: t('common.metrics.steps') }],
+  },
   'home-first-run': { setUp: setUpNewUser },
   'home-estimated': { setUp: setUpManualDay },
   'home-after-dinner': { setUp: (context) => setUpEvening(context, ['salmon']) },

@@ -17,6 +17,10 @@ function listPreviousSteps(t: TFunction, size: ReportSize = 'week'): ScenarioSte
 
 export const REPORTS_SCENARIOS: ScenariosByName = {
   'report-daily': { setUp: setUpDemo, listSteps: (t) => listPreviousSteps(t, 'day') },
+  'report-daily-details': {
+    setUp: setUpDemo,
+    listSteps: (t) => [...listPreviousSteps(t, 'day'), { scrollTo: t('reports.totals.title') }],
+  },
   'report-today': { setUp: setUpDemo, listSteps: (t) => listCurrentSteps(t, 'day') },
   'report-weekly': { setUp: setUpDemo, listSteps: (t) => listPreviousSteps(t) },
   'report-monthly': { setUp: setUpDemo, listSteps: (t) => listPreviousSteps(t, 'month') },

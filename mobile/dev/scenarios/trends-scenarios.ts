@@ -76,6 +76,10 @@ export const TRENDS_SCENARIOS: ScenariosByName = {
     ...LAST_MONTH,
     listFurtherSteps: (t) => [{ scrollTo: t('trends.macronutrients.title') }],
   }),
+  'trends-body-fat': buildScenario({
+    ...LAST_MONTH,
+    listFurtherSteps: (t) => [{ scrollTo: t('common.metrics.bodyFat') }],
+  }),
   'trends-energy': buildScenario({ ...LAST_MONTH, setUp: setUpEnergyCards }),
   'trends-energy-day': buildScenario({ size: 'day', isPrevious: true, setUp: setUpEnergyCards }),
   'trends-health': buildScenario({ setUp: setUpHealthCards }),
