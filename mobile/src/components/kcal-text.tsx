@@ -7,14 +7,16 @@ interface KcalTextProps {
   kcal: number;
   isSigned?: boolean;
   variant?: 'hero' | 'value' | 'title';
+  align?: 'center';
 }
 
-export function KcalText({ kcal, isSigned, variant = 'title' }: KcalTextProps): ReactElement {
+export function KcalText({ kcal, isSigned, variant = 'title', align }: KcalTextProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatSignedNumber } = useFormatters();
   return (
     <ValueText
       variant={variant}
+      align={align}
       value={isSigned ? formatSignedNumber(kcal) : formatNumber(kcal)}
       unit={t('common.units.kcal')}
       isTabular={variant === 'title'}

@@ -7,12 +7,16 @@ import type { Sex } from '../domain/profile';
 import { useFormatters } from '../hooks/use-formatters';
 import { StateCard } from '../ui/state-card';
 
+export function isLowIntake(intakeText: string, sex: Sex): boolean {
+  const intakeKcal = parseLimitedNumber(intakeText, LIMITS.intakeGoalKcal);
+  return intakeKcal !== null && intakeKcal < MIN_SUGGESTED_INTAKE_KCAL[sex];
+}
+
 export function LowIntakeCaution({ intakeText, sex }: { intakeText: string; sex: Sex }): ReactElement | null {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const intakeKcal = parseLimitedNumber(intakeText, LIMITS.intakeGoalKcal);
   const minimumKcal = MIN_SUGGESTED_INTAKE_KCAL[sex];
-  if (intakeKcal === null || intakeKcal >= minimumKcal) return null;
+  if (!isLowIntake(intakeText, sex)) return null;
   return (
     <StateCard
       icon={Info}

@@ -4,7 +4,7 @@ import { Dot } from '../ui/icon';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/text';
 import type { ColorName } from '../ui/theme';
-import { useIsLargeText } from '../ui/use-is-large-text';
+import { useHasTwoColumns } from '../ui/use-has-two-columns';
 import { ValueText, type ValuePart } from '../ui/value-text';
 
 interface NutrientValueProps extends ValuePart {
@@ -12,10 +12,10 @@ interface NutrientValueProps extends ValuePart {
   color: ColorName;
 }
 
-/** One of four labelled numbers in a wrapping row, which has two a line at large text sizes. */
+/** One of four labelled numbers in a wrapping row, which has two a line where four would be crowded. */
 export function NutrientValue({ label, color, ...valuePart }: NutrientValueProps): ReactElement {
   return (
-    <Column accessible style={useIsLargeText() ? styles.wideCell : styles.cell}>
+    <Column accessible style={useHasTwoColumns() ? styles.wideCell : styles.cell}>
       <Row gap="xs">
         <Dot color={color} />
         <Text variant="caption" color="textSecondary">

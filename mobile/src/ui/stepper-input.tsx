@@ -7,6 +7,7 @@ import { Row } from './layout';
 import { usePlatformControls } from './platform-controls';
 import { Text } from './text';
 import { TextEntry, type TextEntryProps } from './text-entry';
+import { useIsNarrowScreen } from './use-is-narrow-screen';
 
 interface StepperInputProps extends Omit<TextEntryProps, 'style' | 'variant'> {
   label: string;
@@ -28,6 +29,8 @@ export function StepperInput({
   ...entryProps
 }: StepperInputProps): ReactElement {
   const { playHaptic } = usePlatformControls();
+  // A narrow screen has room for "2,350" only at the regular size.
+  const allowFontScaling = !useIsNarrowScreen();
 
   function stepValue(direction: 1 | -1): void {
     playHaptic('selection');
@@ -40,7 +43,7 @@ export function StepperInput({
       <View style={styles.value}>
         <Row aria-hidden justify="center" align="baseline">
           {/* An invisible copy of the number gives the unit its position. */}
-          <Text variant="hero" numberOfLines={1} style={styles.invisible}>
+          <Text variant="hero" allowFontScaling={allowFontScaling} numberOfLines={1} style={styles.invisible}>
             {entryProps.value || entryProps.placeholder}
           </Text>
           <Text
@@ -59,6 +62,7 @@ export function StepperInput({
           selectTextOnFocus
           {...entryProps}
           variant="hero"
+          allowFontScaling={allowFontScaling}
           style={styles.input}
         />
       </View>

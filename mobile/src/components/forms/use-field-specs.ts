@@ -88,7 +88,7 @@ export function useFieldSpecs(): FieldSpecs {
       label: t('fields.name'),
       placeholder,
       inputMode: 'text',
-      flex: 2,
+      flex: 1.8,
       validateText: (text) => parseName(text) !== null || t('fields.nameError', { max: MAX_NAME_LENGTH }),
     };
   }

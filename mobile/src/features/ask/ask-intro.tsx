@@ -47,20 +47,20 @@ function Suggestions({ conversation }: { conversation: Conversation }): ReactEle
 /** What a thread shows before its first question. */
 export function AskIntro({ conversation }: { conversation: Conversation }): ReactElement {
   const { t } = useTranslation();
-  // At large text sizes the heading would push the limit message off the screen.
-  const isHeadingHidden = useIsLargeText() && conversation.state.status === 'limitReached';
+  const isLargeText = useIsLargeText();
+  // At large text sizes the introduction would push the limit message off the screen.
+  if (isLargeText && conversation.state.status === 'limitReached')
+    return <Suggestions conversation={conversation} />;
   return (
     <>
-      {!isHeadingHidden && (
-        <Column justify="center" style={styles.heading}>
-          <CenteredState
-            icon={MessageCircle}
-            color="primary"
-            title={t('ask.introTitle')}
-            message={t('ask.introMessage')}
-          />
-        </Column>
-      )}
+      <Column justify="center" style={styles.heading}>
+        <CenteredState
+          icon={MessageCircle}
+          color="primary"
+          title={t('ask.introTitle')}
+          message={t('ask.introMessage')}
+        />
+      </Column>
       <AttachmentRow report={conversation.report} />
       <Suggestions conversation={conversation} />
     </>

@@ -44,7 +44,7 @@ export function EnergyTotals({ summary }: { summary: DailySummary }): ReactEleme
     </Text>
   );
   const expenditureDetails = (
-    <Text variant="caption" color="textSecondary">
+    <Text variant="caption" color="textSecondary" style={!isLargeText && styles.rightDetails}>
       {t(`home.expenditureParts.${resting.source}`, {
         resting: formatNumber(resting.kcal),
         active: formatNumber(activeKcal),
@@ -72,7 +72,7 @@ export function EnergyTotals({ summary }: { summary: DailySummary }): ReactEleme
         <EnergyTotal metric="intake" kcal={intakeKcal} />
         <EnergyTotal metric="expenditure" kcal={expenditureKcal} align="flex-end" />
       </Row>
-      <Row justify="space-between" canWrap style={styles.details}>
+      <Row canWrap style={styles.details}>
         {intakeDetails}
         {expenditureDetails}
       </Row>
@@ -84,4 +84,5 @@ const styles = StyleSheet.create({
   total: { flexShrink: 1 },
   legend: { gap: 6 },
   details: { columnGap: SPACING.md },
+  rightDetails: { flexGrow: 1, textAlign: 'right' },
 });

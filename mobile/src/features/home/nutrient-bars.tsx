@@ -7,8 +7,7 @@ import { useFormatters } from '../../hooks/use-formatters';
 import { Column, Row } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
-import { useIsLargeText } from '../../ui/use-is-large-text';
-import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useHasTwoColumns } from '../../ui/use-has-two-columns';
 import { ValueText } from '../../ui/value-text';
 
 function CoverageText({
@@ -40,9 +39,7 @@ function NutrientBar({
 }: NutrientBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const isLargeText = useIsLargeText();
-  const isNarrowScreen = useIsNarrowScreen();
-  const hasTwoColumns = isLargeText || isNarrowScreen;
+  const hasTwoColumns = useHasTwoColumns();
   const { grams, coveredMealCount } = meals[nutrient];
   const goalG = calculateNutrientGoalG(goals, nutrient);
   const fractionDigits = nutrient === 'salt' ? 1 : 0;

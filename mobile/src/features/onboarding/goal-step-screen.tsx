@@ -6,7 +6,7 @@ import { formatFieldWeight } from '../../components/forms/field-text';
 import { FormRow } from '../../components/forms/form-row';
 import { FormStepper } from '../../components/forms/form-stepper';
 import { useFieldSpecs } from '../../components/forms/use-field-specs';
-import { LowIntakeCaution } from '../../components/low-intake-caution';
+import { isLowIntake, LowIntakeCaution } from '../../components/low-intake-caution';
 import { INTAKE_STEP_KCAL } from '../../domain/goal-suggestion';
 import { LIMITS } from '../../domain/limits';
 import { useFormatters } from '../../hooks/use-formatters';
@@ -45,6 +45,12 @@ function IntakeGoalField({ plan }: { plan: GoalPlan }): ReactElement {
         startValue={suggestedKcal}
         isLabelVisible
       >
+        {/* The keyboard or a small screen can hide the caution below. */}
+        {isLowIntake(intakeText, plan.profile.sex) && (
+          <Text variant="label" color="plus" align="center">
+            {t('onboarding.goal.belowMinimum')}
+          </Text>
+        )}
         <Text variant="label" weight="regular" color="textSecondary" align="center">
           {t('onboarding.goal.expenditure', { kcal: formatNumber(plan.expenditureKcal) })}
         </Text>

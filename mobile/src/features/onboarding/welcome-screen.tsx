@@ -15,6 +15,7 @@ import { Column } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { Text } from '../../ui/text';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../ui/theme';
+import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { useOnboardingStep } from './use-onboarding-step';
 
 const BENEFITS = [
@@ -28,6 +29,8 @@ export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { openNextStep } = useOnboardingStep();
+  const isShortScreen = useIsShortScreen();
+  const illustrationScale = isShortScreen ? 0.55 : 1;
 
   const footer = (
     <>
@@ -51,17 +54,17 @@ export function WelcomeScreen(): ReactElement {
   return (
     <Column flex={1} style={{ paddingTop: insets.top }}>
       <ScreenBody footer={footer}>
-        <Column gap="xl" justify="center" style={styles.content}>
+        <Column gap={isShortScreen ? 'md' : 'xl'} justify="center" style={styles.content}>
           <Gauge
             intakeKcal={66}
             restingKcal={64}
             activeKcal={22}
             fullScaleKcal={100}
-            width={270}
+            width={270 * illustrationScale}
             thickness={18}
             trackColor="separator"
           >
-            <Icon icon={Scale} color="text" size={58} />
+            <Icon icon={Scale} color="text" size={58 * illustrationScale} />
           </Gauge>
           <Text role="heading" variant="largeTitle" align="center">
             {t('onboarding.welcome.title')}

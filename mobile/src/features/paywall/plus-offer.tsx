@@ -1,7 +1,6 @@
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { SheetScreen } from '../../components/stack-screen';
 import type { BillingPeriod } from '../../domain/store-products';
 import { usePlanStatus } from '../../hooks/use-account';
@@ -9,6 +8,8 @@ import { Badge } from '../../ui/badge';
 import { StateCard } from '../../ui/state-card';
 import { Text } from '../../ui/text';
 import { useIsLargeText } from '../../ui/use-is-large-text';
+import { useIsNarrowScreen } from '../../ui/use-is-narrow-screen';
+import { useIsShortScreen } from '../../ui/use-is-short-screen';
 import { BenefitList } from './benefit-list';
 import { CatalogPlaceholder } from './catalog-placeholder';
 import { OutlookIllustration } from './outlook-illustration';
@@ -19,15 +20,14 @@ import { useCheckout } from './use-checkout';
 import { usePlanStatusText } from './use-plan-status-text';
 import { useStoreCatalog } from './use-store-catalog';
 
-/** In a smaller window the illustration would push the prices out of view. */
-const MIN_ILLUSTRATED_WINDOW = { width: 360, height: 780 };
-
 function OfferIntroduction(): ReactElement | null {
   const { t } = useTranslation();
   const { kind } = usePlanStatus();
   const statusText = usePlanStatusText();
-  const { width, height } = useWindowDimensions();
-  const isSmallWindow = width < MIN_ILLUSTRATED_WINDOW.width || height < MIN_ILLUSTRATED_WINDOW.height;
+  const isNarrowScreen = useIsNarrowScreen();
+  const isShortScreen = useIsShortScreen();
+  // In a small window the illustration would push the prices out of view.
+  const isSmallWindow = isNarrowScreen || isShortScreen;
   if (kind === 'lapsed')
     return (
       <StateCard

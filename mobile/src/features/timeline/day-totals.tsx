@@ -28,7 +28,7 @@ function DayTotal({
         {t(`common.metrics.${metric}`)}
       </Text>
       {metric === 'balance' && kcal !== null ? (
-        <KcalText kcal={kcal} isSigned />
+        <KcalText kcal={kcal} isSigned align="center" />
       ) : (
         <Text variant="title" isTabular>
           {kcal === null ? t('common.noValue') : formatNumber(kcal)}

@@ -6,9 +6,9 @@ export const home = {
   balanceHint: 'Shows how the balance is calculated',
   intakeGoal: 'Goal {{kcal}}',
   expenditureParts: {
-    health: 'Resting {{resting}} · Active {{active}}',
-    basalEstimate: 'Resting (est.) {{resting}} · Active {{active}}',
-    dailyLifeEstimate: 'Resting and daily life (est.) {{resting}} · Active {{active}}',
+    health: 'Resting {{resting}} · Active\u00A0{{active}}',
+    basalEstimate: 'Resting (est.) {{resting}} · Active\u00A0{{active}}',
+    dailyLifeEstimate: 'Resting and daily life (est.) {{resting}} · Active\u00A0{{active}}',
   },
   nutrientGoal: '/\u00A0{{grams}}\u00A0g',
   coverage: 'from {{covered}} of {{total}} meals',

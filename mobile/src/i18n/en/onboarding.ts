@@ -37,6 +37,7 @@ export const onboarding = {
       lowTargetBmi:
         'That target is below the healthy range for your height, so we don’t suggest eating less than you burn.',
     },
+    belowMinimum: 'Below the suggested minimum',
     atMinimum: 'We don’t suggest less than {{kcal}} kcal a day, so the pace is adjusted.',
   },
   mealTimes: {

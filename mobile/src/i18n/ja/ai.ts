@@ -31,7 +31,7 @@ export const ai: typeof english = {
       title: 'サーバーに接続できません',
       message: '通信環境を確認してください。',
     },
-    timeout: { title: '時間内に応答がありませんでした', message: '利用回数は減っていません。' },
+    timeout: { title: '時間内に応答がありません', message: '利用回数は減っていません。' },
     cancelled: { title: 'キャンセルしました', message: 'いつでも送り直せます。' },
     serverError: { title: 'サーバーで問題が発生しました', message: '利用回数は減っていません。' },
     inProgress: {

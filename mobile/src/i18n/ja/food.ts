@@ -76,7 +76,7 @@ export const food: typeof english = {
         message: '初めての商品の検索には通信が必要です。栄養成分表示を見て手入力もできます。',
       },
       timeout: {
-        title: '時間内に応答がありませんでした',
+        title: '時間内に応答がありません',
         message: 'もう一度試すか、栄養成分表示を見て手入力してください。',
       },
       rateLimited: {

@@ -8,14 +8,14 @@ export const home: typeof english = {
   balanceHint: '収支の内訳を表示します',
   intakeGoal: '目標 {{kcal}}',
   expenditureParts: {
-    health: '安静時 {{resting}}・活動 {{active}}',
-    basalEstimate: '安静時（推定）{{resting}}・活動 {{active}}',
-    dailyLifeEstimate: '安静時と生活活動（推定）{{resting}}・活動 {{active}}',
+    health: '安静時 {{resting}}・活動\u00A0{{active}}',
+    basalEstimate: '安静時（推定）{{resting}}・活動\u00A0{{active}}',
+    dailyLifeEstimate: '安静時と生活活動（推定）{{resting}}・活動\u00A0{{active}}',
   },
   nutrientGoal: '/\u00A0{{grams}}\u00A0g',
   coverage: '{{total}}件中{{covered}}件から集計',
   firstRun: {
-    message: '食べた分から、消費した分を引くだけ。\nまずは1食から始めましょう。',
+    message: '食べた分から消費を引くだけ。\nまずは1食から始めましょう。',
     action: '最初の食事を記録',
   },
   guide: {

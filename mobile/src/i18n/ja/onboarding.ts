@@ -39,6 +39,7 @@ export const onboarding: typeof english = {
       lowTargetBmi:
         '目標体重が身長に対する標準の範囲を下回るため、消費より少ない摂取量はおすすめしていません。',
     },
+    belowMinimum: 'おすすめの下限を下回っています',
     atMinimum: '1日{{kcal}} kcal未満はおすすめしていないため、ペースを調整しています。',
   },
   mealTimes: {
