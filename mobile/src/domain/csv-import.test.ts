@@ -17,6 +17,12 @@ describe('own spreadsheets', () => {
     });
   });
 
+  it('reads era dates without asking for the date order', () => {
+    const result = parseLines(['日付,体重（kg）', '平成２５年１月５日,62.0', 'R8.10.5,60.1']);
+
+    expect(result).toMatchObject({ weights: [{ localDate: '2013-01-05' }, { localDate: '2026-10-05' }] });
+  });
+
   it('keeps the meal of a row whose weight is 0', () => {
     const result = parseLines(['Date,Calories,Weight (kg)', '2026-10-05,2100,0']);
 
