@@ -74,7 +74,7 @@ export function MetricBarChart({
       bars={bars}
       legend={legend}
       missingLabel={t('trends.chart.noValue')}
-      partialLabel={t('trends.todaySoFar')}
+      partialLabel={t('common.today')}
       overlayLines={overlay.lines}
       describeBar={describeBar}
       plotHeight={plotHeight}
