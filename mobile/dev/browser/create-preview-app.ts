@@ -30,6 +30,7 @@ export async function createPreviewApp(): Promise<ComponentType> {
       : addBrowserBehavior(await createScenarioServices(scenarioName, options));
 
   renderPreviewShell(services.clock, language);
+  simulateFontScale(Number(query.get('fontScale') ?? 1));
   void performSteps(SCENARIOS[scenarioName ?? '']?.listSteps?.(createI18n(language).t, language) ?? []);
-  return simulateFontScale(createApp(services), Number(query.get('fontScale') ?? 1));
+  return createApp(services);
 }

@@ -1,6 +1,5 @@
 import { use, useEffect, useEffectEvent, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet, type TextInputInstance, type TextInputProps } from 'react-native';
-import { TextComponentsContext } from './text-components';
+import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 import { FONT_FAMILY, MAX_FONT_SCALES, TYPOGRAPHY, type TextVariant } from './theme';
 import { ColorSchemeContext, useColors } from './theme-context';
 
@@ -30,7 +29,6 @@ export function TextEntry({
   ...inputProps
 }: TextEntryProps): ReactElement {
   const colors = useColors();
-  const { NativeTextInput } = use(TextComponentsContext);
   const colorScheme = use(ColorSchemeContext);
   const [mount, setMount] = useState({ count: 0, text: value });
   const [typedText, setTypedText] = useState(value);
@@ -55,7 +53,7 @@ export function TextEntry({
   // A line height moves single-line input text off center on iOS.
   const { lineHeight, ...typography } = TYPOGRAPHY[variant];
   return (
-    <NativeTextInput
+    <TextInput
       key={mount.count}
       defaultValue={mount.text}
       onChangeText={handleChangeText}

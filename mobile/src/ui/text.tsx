@@ -1,7 +1,6 @@
-import { use, type ReactElement } from 'react';
-import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { joinLastPhrase } from './join-last-phrase';
-import { TextComponentsContext } from './text-components';
 import {
   FONT_FAMILY,
   FONT_WEIGHTS,
@@ -31,7 +30,6 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const colors = useColors();
-  const { NativeText } = use(TextComponentsContext);
   const content = typeof children === 'string' ? joinLastPhrase(children) : children;
   return (
     <NativeText
