@@ -123,6 +123,13 @@ export const LOGGING_SCENARIOS: ScenariosByName = {
       { press: getDemoFood('riceBowl', language).name },
     ],
   },
+  'edit-meal-with-others': {
+    setUp: setUpDemoDay,
+    listSteps: (t, language) => [
+      { press: t('common.tabs.timeline') },
+      { press: getDemoFood('latte', language).name },
+    ],
+  },
   'delete-meal': {
     setUp: setUpDemoDay,
     listSteps: (t, language) => [

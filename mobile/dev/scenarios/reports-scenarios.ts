@@ -42,6 +42,10 @@ export const REPORTS_SCENARIOS: ScenariosByName = {
     setUp: setUpSparseWeek,
     listSteps: (t) => [...listCurrentSteps(t), { scrollTo: t('reports.body.title') }],
   },
+  'report-revoked': {
+    setUp: combineSetUps(setUpDemo, ({ services }) => services.healthStore.denyMetrics(['steps'])),
+    listSteps: (t) => [...listCurrentSteps(t), { scrollTo: t('reports.body.title') }],
+  },
   'report-empty': { setUp: setUpNewUser, listSteps: (t) => listCurrentSteps(t) },
   'report-excluded': { setUp: setUpExcludedDay, listSteps: (t) => listCurrentSteps(t, 'day') },
   'report-extreme': { setUp: setUpExtremeValues, listSteps: (t) => listCurrentSteps(t) },

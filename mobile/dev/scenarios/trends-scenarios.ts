@@ -76,6 +76,9 @@ export const TRENDS_SCENARIOS: ScenariosByName = {
     ...LAST_MONTH,
     listFurtherSteps: (t) => [{ scrollTo: t('trends.macronutrients.title') }],
   }),
+  'trends-nutrients-week': buildScenario({
+    listFurtherSteps: (t) => [{ scrollTo: t('trends.macronutrients.title') }],
+  }),
   'trends-body-fat': buildScenario({
     ...LAST_MONTH,
     listFurtherSteps: (t) => [{ scrollTo: t('common.metrics.bodyFat') }],

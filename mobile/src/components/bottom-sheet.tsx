@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
-  footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   title: { paddingVertical: SPACING.xs },
 });

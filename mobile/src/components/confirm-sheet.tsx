@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/button';
-import { Column } from '../ui/layout';
 import { CenteredState } from '../ui/state-card';
 import { BottomSheet } from './bottom-sheet';
 
@@ -36,10 +35,10 @@ export function ConfirmSheet({
   }
 
   const footer = (
-    <Column gap="sm">
+    <>
       <Button label={confirmLabel ?? t('common.delete')} tone="danger" onPress={confirmAction} />
       <Button label={cancelLabel ?? t('common.cancel')} tone="neutral" onPress={onClose} />
-    </Column>
+    </>
   );
   return (
     <BottomSheet title={title} variant="alert" footer={footer} onClose={onClose}>

@@ -60,6 +60,13 @@ it.each([
   expect(calculateExpectedExpenditure(healthDays, 1500)).toBe(expectedKcal);
 });
 
+it('expects the basal rate on days whose resting energy was last read at 18:00', () => {
+  const syncedAt = new Date('2027-01-13T18:00').getTime();
+  const healthDay = buildHealthDay({ localDate: '2027-01-13', restingKcal: 1200, activeKcal: 300, syncedAt });
+
+  expect(calculateExpectedExpenditure(Array(7).fill(healthDay), 1500)).toBe(1800);
+});
+
 it.each([
   [2010, 60, 'minor'],
   [1987, 53, 'lowTargetBmi'],

@@ -26,8 +26,14 @@ export function EntryTimeSheet({ time, error, onChange, onClose }: EntryTimeShee
   const changeDate = (localDate: LocalDate): void =>
     onChange(moveEntryTime(time, localDate, minuteOfDay), 'date');
 
+  const footer = (
+    <>
+      {error}
+      <Button label={t('common.done')} onPress={onClose} />
+    </>
+  );
   return (
-    <BottomSheet title={t('entry.when')} onClose={onClose}>
+    <BottomSheet title={t('entry.when')} footer={footer} onClose={onClose}>
       <ChipRow>
         <Chip label={t('entry.now')} onPress={() => onChange(buildEntryTime(clock.getNow()), 'now')} />
         <Chip label={t('common.yesterday')} onPress={() => changeDate(addDays(today, -1))} />
@@ -42,8 +48,6 @@ export function EntryTimeSheet({ time, error, onChange, onClose }: EntryTimeShee
           }
         />
       </ListGroup>
-      {error}
-      <Button label={t('common.done')} onPress={onClose} />
     </BottomSheet>
   );
 }

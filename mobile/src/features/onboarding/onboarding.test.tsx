@@ -65,6 +65,7 @@ it('cautions against a typed goal below the minimum', async () => {
   await fillField('Daily intake goal', '1200');
 
   expect(await screen.findByText('That’s a low goal')).toBeOnTheScreen();
+  expect(screen.getByText('Below the suggested minimum')).toBeOnTheScreen();
 });
 
 it('keeps a typed goal after going back', async () => {

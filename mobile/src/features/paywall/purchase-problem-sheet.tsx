@@ -31,12 +31,19 @@ interface PurchaseProblemSheetProps {
 export function PurchaseProblemSheet({ problem, onRetry, onClose }: PurchaseProblemSheetProps): ReactElement {
   const { t } = useTranslation();
   const title = t(`plus.outcomes.${problem}.title`);
+  const footer = (
+    <>
+      {problem === 'unconfirmed' && <Button label={t('common.tryAgain')} onPress={onRetry} />}
+      <Button tone="neutral" label={t('plus.outcomes.dismiss')} onPress={onClose} />
+    </>
+  );
   return (
-    <BottomSheet title={title} variant="alert" onClose={onClose}>
-      <CenteredState {...ICON_STYLES[problem]} title={title} message={t(`plus.outcomes.${problem}.message`)}>
-        {problem === 'unconfirmed' && <Button label={t('common.tryAgain')} onPress={onRetry} />}
-        <Button tone="neutral" label={t('plus.outcomes.dismiss')} onPress={onClose} />
-      </CenteredState>
+    <BottomSheet title={title} variant="alert" footer={footer} onClose={onClose}>
+      <CenteredState
+        {...ICON_STYLES[problem]}
+        title={title}
+        message={t(`plus.outcomes.${problem}.message`)}
+      />
     </BottomSheet>
   );
 }

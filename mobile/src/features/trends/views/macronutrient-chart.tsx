@@ -109,6 +109,7 @@ export function MacronutrientChart({
       ]}
       bars={bars.map(buildBar)}
       missingLabel={t('trends.chart.noValue')}
+      partialLabel={t('common.today')}
       overlayLines={overlay.lines}
       describeBar={describeBar}
     />
